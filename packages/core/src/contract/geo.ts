@@ -14,6 +14,17 @@ import type { Endpoints } from './endpoint';
 export const placeSchema = pointSchema.extend({ name: z.string(), region: z.string() });
 export type Place = z.infer<typeof placeSchema>;
 
+export const PLACE_NAME_RADIUS_M = 3000;
+
+/** West is greater than east when the box crosses the date line. */
+export const boxSchema = z.object({
+  south: queryNumber(latitudeSchema),
+  west: queryNumber(longitudeSchema),
+  north: queryNumber(latitudeSchema),
+  east: queryNumber(longitudeSchema),
+});
+export type Box = z.output<typeof boxSchema>;
+
 export const geoApi = {
   reverse: {
     method: 'GET',
@@ -25,14 +36,10 @@ export const geoApi = {
   places: {
     method: 'GET',
     path: '/geo/places',
-    summary: 'Places by name, or inside a box',
-    query: pageQuerySchema.extend({
-      q: lineSchema(TEXT_LIMITS.placeName).optional(),
-      south: queryNumber(latitudeSchema).optional(),
-      west: queryNumber(longitudeSchema).optional(),
-      north: queryNumber(latitudeSchema).optional(),
-      east: queryNumber(longitudeSchema).optional(),
-    }),
+    summary: 'The best places by name, or the largest inside a box. There is one page',
+    query: boxSchema
+      .partial()
+      .extend({ q: lineSchema(TEXT_LIMITS.placeName).optional(), limit: pageQuerySchema.shape.limit }),
     response: pageSchema(placeSchema),
   },
 } as const satisfies Endpoints;
