@@ -15,7 +15,16 @@ export const TEXT_LIMITS = {
   moderatorNote: { min: 0, max: 300 },
 } as const;
 
-export const SIGN_IN_LIMITS = { codeDigits: 6, codeMinutes: 10, codeTries: 5 } as const;
+export const SIGN_IN_LIMITS = {
+  codeDigits: 6,
+  codeMinutes: 10,
+  codeTries: 5,
+  codesPerHour: 5,
+  codesPerDay: 15,
+  codesPerAddressHour: 30,
+  triesPerAddressHour: 100,
+  tokenDays: 30,
+} as const;
 
 export const HOME_LIMITS = { movesPerDay: 5, fixTimeoutMs: 10_000, fixAccuracyM: 500 } as const;
 
@@ -28,6 +37,8 @@ export const PHOTO_LIMITS = {
   bytes: 800_000,
   originalBytes: 30_000_000,
   originalPixels: 120_000_000,
+  uploadsPerDay: 100,
+  unattachedHours: 24,
 } as const;
 
 export const NOTICE_LIMITS = {

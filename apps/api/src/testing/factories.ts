@@ -1,0 +1,37 @@
+import { dogsApi, snapToGrid, type DogInput, type Point } from '@buddy/core';
+import sharp from 'sharp';
+import { pointAway } from '../lib/point-away';
+import type { Client } from './client';
+
+/** The centre of a cell in Tokyo, where owners live unless a test says otherwise. */
+export const HOME = snapToGrid({ lat: 35.6717, lng: 139.6949 });
+
+/** Due north of HOME by default, where cells are 0.2 km apart. */
+export function pointAt(km: number, bearing = 0, from: Point = HOME) {
+  return pointAway(from, km * 1000, bearing);
+}
+
+export function makeJpeg(width = 64, height = 48, background = '#c98a4b') {
+  return sharp({ create: { width, height, channels: 3, background } })
+    .jpeg()
+    .toBuffer();
+}
+
+export function dogInput(photoKeys: string[], changes: Partial<DogInput> = {}) {
+  return {
+    name: 'Mugi',
+    size: 'medium',
+    birthYear: new Date().getFullYear() - 3,
+    sex: 'f',
+    neutered: true,
+    walkPace: 'normal',
+    walkLength: 'medium',
+    photoKeys,
+    ...changes,
+  } as const;
+}
+
+export async function addDogFor(owner: Client, changes: Partial<DogInput> = {}) {
+  const { objectKey } = await owner.upload(await makeJpeg());
+  return owner.call(dogsApi.create, { body: dogInput([objectKey], changes) });
+}
