@@ -1,0 +1,3 @@
+export function DogEditorScreen(): null {
+  return null;
+}

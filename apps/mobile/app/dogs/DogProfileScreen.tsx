@@ -1,0 +1,3 @@
+export function DogProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NoticeEditorScreen(): null {
+  return null;
+}

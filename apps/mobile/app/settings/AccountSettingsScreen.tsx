@@ -1,0 +1,3 @@
+export function AccountSettingsScreen(): null {
+  return null;
+}

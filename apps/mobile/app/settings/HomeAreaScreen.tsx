@@ -1,0 +1,3 @@
+export function HomeAreaScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WalksScreen(): null {
+  return null;
+}

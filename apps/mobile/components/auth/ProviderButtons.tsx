@@ -1,0 +1,3 @@
+export function ProviderButtons(_props: { checkPledge: () => Promise<boolean> }): null {
+  return null;
+}

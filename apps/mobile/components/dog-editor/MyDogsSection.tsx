@@ -1,0 +1,3 @@
+export function MyDogsSection(): null {
+  return null;
+}

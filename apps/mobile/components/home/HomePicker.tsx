@@ -1,0 +1,3 @@
+export function HomePicker(_props: { onSaved: () => void }): null {
+  return null;
+}

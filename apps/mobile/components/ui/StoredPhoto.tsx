@@ -1,0 +1,48 @@
+import { photosApi, type PhotoRef } from '@buddy/core';
+import { Image, type ImageProps } from 'expo-image';
+import { useMemo, type ReactElement } from 'react';
+import { endpointUrl } from '@/lib/api/client';
+import { bearer } from '@/lib/api/credentials';
+import { useSession } from '@/stores/session';
+import { usePalette } from '@/theme/styles';
+
+interface Props extends Pick<ImageProps, 'style' | 'contentFit'> {
+  photo: PhotoRef;
+  /** `card` is the small square thumbnail. A `proof` is full size, and is never cached. */
+  variant?: 'card' | 'full' | 'proof';
+  /** Left out, the photo is decorative. */
+  label?: string;
+}
+
+/** A photo from the server, over its blurred placeholder. */
+export function StoredPhoto({
+  photo,
+  variant = 'card',
+  label = '',
+  contentFit = 'cover',
+  style,
+}: Props): ReactElement {
+  const { objectKey: key, thumbhash } = photo;
+  const token = useSession((session) => session.token);
+  const { fill } = usePalette();
+  // In a browser, expo-image fetches again whenever this is a new object.
+  const source = useMemo(() => {
+    const query = variant === 'card' ? { size: variant } : {};
+    return { uri: endpointUrl(photosApi.download, { params: { key }, query }), headers: bearer(token) };
+  }, [key, variant, token]);
+  return (
+    <Image
+      source={source}
+      recyclingKey={key}
+      placeholder={{ thumbhash }}
+      contentFit={contentFit}
+      placeholderContentFit={contentFit}
+      cachePolicy={variant === 'proof' ? 'none' : 'memory-disk'}
+      transition={150}
+      draggable={false}
+      accessible={label !== ''}
+      accessibilityLabel={label}
+      style={[contentFit === 'cover' && { backgroundColor: fill }, style]}
+    />
+  );
+}

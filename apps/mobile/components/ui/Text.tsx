@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { usePalette } from '@/theme/styles';
+import { fonts, type Palette } from '@/theme/tokens';
+
+export type Tone = keyof Pick<
+  Palette,
+  'text' | 'secondary' | 'accent' | 'onAccent' | 'success' | 'caution' | 'danger'
+>;
+
+interface Props extends TextProps {
+  variant?: keyof typeof fonts;
+  tone?: Tone;
+  centered?: boolean;
+}
+
+const variants = StyleSheet.create(fonts);
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+
+export function Text({ variant = 'body', tone = 'text', centered, style, ...rest }: Props): ReactElement {
+  const color = usePalette()[tone];
+  return <NativeText {...rest} style={[variants[variant], { color }, centered && styles.centered, style]} />;
+}

@@ -1,0 +1,31 @@
+export const auth = {
+  tagline: 'Find walk friends for your dog, within 3 km.',
+  privacy: 'Nobody sees where you live or where you are.',
+  pledge:
+    'I’m here only to find walk friends. I won’t use this app for breeding, rehoming, sales or anything commercial.',
+  pledgeMissing: 'Please accept the pledge to continue.',
+  email: 'Email',
+  sendCode: 'Email me a code',
+  codeTitle: 'Enter your code',
+  code: '6-digit code',
+  codeMalformed: 'Enter the 6 digits of your code.',
+  codeSent: {
+    email: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
+    terminal: 'This server sends no email. The code for {{email}} is printed in its terminal.',
+    demo: 'This is the demo, so the code for {{email}} is 000000.',
+  },
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way.',
+  otherEmail: 'Use another email',
+  ended: {
+    unauthorized: 'Your sign-in has ended. Please sign in again.',
+    suspended: 'This account has been suspended by a moderator, so you were signed out.',
+    deleted: 'Your account has been deleted.',
+  },
+  suspendedWithContact: '$t(auth.ended.suspended) You can write to {{contact}}.',
+  step: 'Step {{step}} of {{steps}}',
+  nicknameTitle: 'What should neighbours call you?',
+  nickname: 'Nickname',
+  nicknameHint: 'Shown on your dog’s page and in chats. It needn’t be your real name.',
+};

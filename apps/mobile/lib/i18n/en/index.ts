@@ -1,0 +1,11 @@
+export { auth } from './auth';
+export { chat } from './chat';
+export { common } from './common';
+export { dog } from './dog';
+export { editor } from './editor';
+export { map } from './map';
+export { me } from './me';
+export { nearby } from './nearby';
+export { safety } from './safety';
+export { settings } from './settings';
+export { walks } from './walks';

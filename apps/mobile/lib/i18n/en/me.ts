@@ -1,0 +1,1 @@
+export const me = { settings: 'Settings', moderation: 'Moderator console', noArea: 'Home area set' };

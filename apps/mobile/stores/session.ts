@@ -1,0 +1,48 @@
+import type { SignedIn } from '@buddy/core';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { provideCredentials, type Rejection } from '@/lib/api/credentials';
+import { eraseAccountCache } from '@/lib/cache/account-cache';
+import { eraseImageCache } from '@/lib/device/image-cache';
+import { savedAs } from './saved';
+
+export type Ending = Rejection | 'signedOut' | 'deleted';
+
+interface SessionState {
+  token: string | null;
+  accountId: string | null;
+  /** Why the last session ended, for Welcome to say. */
+  ending: Ending | null;
+}
+
+export const useSession = create<SessionState>()(
+  persist((): SessionState => ({ token: null, accountId: null, ending: null }), {
+    ...savedAs<SessionState, Omit<SessionState, 'ending'>>('session'),
+    partialize: ({ token, accountId }) => ({ token, accountId }),
+  }),
+);
+
+export function beginSession({ token, user }: SignedIn): void {
+  useSession.setState({ token, accountId: user.id, ending: null });
+}
+
+export function endSession(ending: Ending): void {
+  useSession.setState({ token: null, accountId: null, ending });
+}
+
+/** For whatever keeps an account's data on the device. */
+export function onSessionEnd(listener: (ending: Ending, accountId: string) => void): void {
+  useSession.subscribe(({ ending }, { accountId }) => {
+    if (ending && accountId) listener(ending, accountId);
+  });
+}
+
+onSessionEnd((_ending, accountId) => void Promise.all([eraseAccountCache(accountId), eraseImageCache()]));
+
+provideCredentials({
+  token: () => useSession.getState().token,
+  // A late refusal of an older token must not end the session that followed it.
+  rejected: (token, why) => {
+    if (token === useSession.getState().token) endSession(why);
+  },
+});

@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+
+interface Toast {
+  text: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export const useToast = create<{ toast: Toast | null }>()(() => ({ toast: null }));
+
+export function showToast(text: string, action?: Toast['action']): void {
+  useToast.setState({ toast: { text, action } });
+}
+
+export function hideToast(): void {
+  useToast.setState({ toast: null });
+}

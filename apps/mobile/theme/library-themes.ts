@@ -1,0 +1,56 @@
+import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { palettes, type Scheme } from './tokens';
+
+function paperTheme(scheme: Scheme): MD3Theme {
+  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  const { accent, accentSoft, onAccent, page, card, fill, text, secondary, ...rest } = palettes[scheme];
+  return {
+    ...base,
+    fonts: configureFonts({
+      config: { fontFamily: DefaultTheme.fonts.regular.fontFamily, letterSpacing: 0 },
+    }),
+    colors: {
+      ...base.colors,
+      primary: accent,
+      onPrimary: onAccent,
+      primaryContainer: accentSoft,
+      onPrimaryContainer: accent,
+      secondary: accent,
+      secondaryContainer: accentSoft,
+      onSecondaryContainer: accent,
+      background: page,
+      onBackground: text,
+      surface: card,
+      onSurface: text,
+      surfaceVariant: fill,
+      onSurfaceVariant: secondary,
+      inverseSurface: text,
+      inverseOnSurface: page,
+      inversePrimary: palettes[scheme === 'dark' ? 'light' : 'dark'].accent,
+      outline: rest.outline,
+      outlineVariant: rest.separator,
+      error: rest.danger,
+      backdrop: rest.backdrop,
+      elevation: {
+        level0: 'transparent',
+        level1: card,
+        level2: card,
+        level3: card,
+        level4: card,
+        level5: card,
+      },
+    },
+  };
+}
+
+function navigationTheme(scheme: Scheme): Theme {
+  const { accent, page, card, text, separator, danger } = palettes[scheme];
+  return {
+    ...(scheme === 'dark' ? DarkTheme : DefaultTheme),
+    colors: { primary: accent, background: page, card, text, border: separator, notification: danger },
+  };
+}
+
+export const paperThemes = { light: paperTheme('light'), dark: paperTheme('dark') };
+export const navigationThemes = { light: navigationTheme('light'), dark: navigationTheme('dark') };
