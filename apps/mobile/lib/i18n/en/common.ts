@@ -15,6 +15,7 @@ export const common = {
   save: 'Save',
   signOut: 'Sign out',
   loading: 'Loading',
+  loadMore: 'Load more',
   loadFailed: 'This couldn’t be loaded',
   unexpected: 'Something went wrong. Please try again.',
   unreachable: 'Can’t reach the server. Check your connection and try again.',

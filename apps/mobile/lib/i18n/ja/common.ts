@@ -17,6 +17,7 @@ export const common: typeof english = {
   save: '保存',
   signOut: 'サインアウト',
   loading: '読み込み中',
+  loadMore: '続きを読み込む',
   loadFailed: '読み込めませんでした',
   unexpected: '問題が起きました。もう一度お試しください。',
   unreachable: 'サーバーにつながりません。通信状況を確認して、もう一度お試しください。',

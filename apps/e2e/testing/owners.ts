@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { accountApi, type DogInput, type Point } from '@buddy/core';
+import { createClient } from '../../api/src/testing/client';
+import { addDogFor, HOME } from '../../api/src/testing/factories';
+
+export interface OwnerOptions {
+  email?: string;
+  nickname?: string;
+  home?: Point;
+  dog?: Partial<DogInput>;
+}
+
+/** Signs in to the stand-in, with nothing filled in yet. */
+export async function signUp(url: string, email = `${randomUUID()}@example.com`) {
+  const stranger = createClient(url);
+  await stranger.call(accountApi.sendCode, { body: { email } });
+  const { token, user } = await stranger.call(accountApi.verifyCode, {
+    body: { email, code: '000000', pledgeAccepted: true },
+  });
+  return { ...createClient(url, token), id: user.id, email, token };
+}
+
+/** An owner who is through onboarding: a nickname, a home and one dog. */
+export async function onboard(
+  url: string,
+  { email, nickname = 'Hana', home = HOME, dog }: OwnerOptions = {},
+) {
+  const owner = await signUp(url, email);
+  await owner.call(accountApi.change, { body: { nickname } });
+  await owner.call(accountApi.setHome, { body: home });
+  return { ...owner, nickname, dog: await addDogFor(owner, dog) };
+}
+
+export type Owner = Awaited<ReturnType<typeof onboard>>;
+
+/** The browser storage of someone who signed in earlier. */
+export function signedInStorage(url: string, { id, token }: { id: string; token: string }) {
+  const value = JSON.stringify({ state: { token, accountId: id }, version: 1 });
+  return { cookies: [], origins: [{ origin: url, localStorage: [{ name: 'session', value }] }] };
+}
