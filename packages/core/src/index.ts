@@ -3,6 +3,7 @@ export * from './distance';
 export * from './errors';
 export * from './grid';
 export * from './limits';
+export * from './notice-time';
 export * from './tags';
 export * from './text';
 export * from './contract/account';

@@ -5,6 +5,7 @@ import {
   clientIdSchema,
   idParamsSchema,
   idSchema,
+  ownerSchema,
   pageQuerySchema,
   pageSchema,
   pointSchema,
@@ -32,6 +33,7 @@ export type NoticeInput = z.output<typeof noticeInputSchema>;
 export const noticeSchema = z.object({
   id: idSchema,
   ownerId: idSchema,
+  owner: ownerSchema,
   dogId: idSchema,
   dog: dogRefSchema.extend({ hasCautions: z.boolean() }),
   startsAt: timeSchema,
@@ -52,6 +54,13 @@ export const noticesApi = {
     summary: 'Upcoming notices near my home, or my own past ones',
     query: pageQuerySchema.extend({ section: z.enum(['upcoming', 'past']).default('upcoming') }),
     response: pageSchema(noticeSchema),
+  },
+  read: {
+    method: 'GET',
+    path: '/notices/:id',
+    summary: 'One of my notices, or an upcoming one near my home',
+    params: idParamsSchema,
+    response: noticeSchema,
   },
   markSeen: { method: 'POST', path: '/notices/seen', summary: 'Clear the badge for new notices' },
   create: {
