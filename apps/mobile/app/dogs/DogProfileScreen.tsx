@@ -1,3 +1,95 @@
-export function DogProfileScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { HelloButton } from '@/components/chat/HelloButton';
+import { ProfileHeading } from '@/components/dog-profile/ProfileHeading';
+import { ProfilePending } from '@/components/dog-profile/ProfilePending';
+import { ProfilePhotos } from '@/components/dog-profile/ProfilePhotos';
+import { ProfileSections } from '@/components/dog-profile/ProfileSections';
+import { ProfileTopBar } from '@/components/dog-profile/ProfileTopBar';
+import { OwnerMenu } from '@/components/safety/OwnerMenu';
+import { Button } from '@/components/ui/Button';
+import { BottomBar } from '@/components/ui/Page';
+import { Bone } from '@/components/ui/Skeleton';
+import { StaleBanner } from '@/components/ui/StaleBanner';
+import { StateView } from '@/components/ui/StateView';
+import { Text } from '@/components/ui/Text';
+import { useCachedCard, useDogProfile } from '@/hooks/use-dog-profile';
+import { useScreenTitle } from '@/hooks/use-screen-title';
+import type { ScreenProps } from '@/lib/navigation/routes';
+import { useColumnWidth } from '@/theme/styles';
+import { space } from '@/theme/tokens';
+
+export function DogProfileScreen({ route, navigation }: ScreenProps<'DogDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { dogId } = route.params;
+  const query = useDogProfile(dogId);
+  const card = useCachedCard(dogId);
+  const profile = query.data;
+  const dog = profile ?? card;
+  useScreenTitle(dog?.name ?? '');
+
+  const scrolled = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrolled.set(contentOffset.y));
+  // Short enough to leave the name and the cautions above the fold.
+  const photoHeight = Math.round(Math.min(useColumnWidth(), useWindowDimensions().height * 0.44));
+
+  if (profile === null) {
+    return (
+      <StateView icon="paw-outline" title={t('dog.gone')} body={t('dog.goneBody')}>
+        <Button label={t('common.back')} onPress={navigation.goBack} />
+      </StateView>
+    );
+  }
+
+  const own = profile?.standing.state === 'own';
+  const ownerId = profile?.owner.id ?? card?.ownerId;
+  const photos = profile?.photos ?? (card && [card.photo]);
+  const menu = ownerId && !own && (
+    <OwnerMenu
+      look="overPhoto"
+      subject={{ targetUserId: ownerId, targetDogId: dogId }}
+      nickname={profile?.owner.nickname}
+      onHidden={navigation.popToTop}
+    />
+  );
+
+  return (
+    <View style={styles.screen}>
+      <ProfileTopBar name={dog?.name} scrolled={scrolled} photoHeight={photoHeight} menu={menu} />
+      <Animated.ScrollView onScroll={onScroll} contentInsetAdjustmentBehavior="never">
+        {dog && photos ? (
+          <ProfilePhotos name={dog.name} photos={photos} height={photoHeight} />
+        ) : (
+          <Bone width="100%" height={photoHeight} />
+        )}
+        <View style={styles.body}>
+          {dog && <ProfileHeading dog={dog} />}
+          <StaleBanner query={query} />
+          {profile ? (
+            <ProfileSections dog={profile} onOpenDog={(id) => navigation.push('DogDetail', { dogId: id })} />
+          ) : (
+            <ProfilePending query={query} />
+          )}
+        </View>
+      </Animated.ScrollView>
+      {profile && (
+        <BottomBar>
+          {own ? (
+            <Text variant="footnote" tone="secondary" centered>
+              {t('dog.preview', { name: profile.name })}
+            </Text>
+          ) : (
+            <HelloButton dog={profile} />
+          )}
+        </BottomBar>
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  body: { gap: space.xl, padding: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },
+});

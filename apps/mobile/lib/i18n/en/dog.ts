@@ -40,6 +40,8 @@ export const dog = {
   verifiedTitle: 'Vaccination proof checked',
   verifiedBody:
     'A moderator looked at {{name}}’s vaccination proof on {{date}}. It says nothing about behaviour, or about the owner.',
+  verifiedBodyUndated:
+    'A moderator looked at {{name}}’s vaccination proof. It says nothing about behaviour, or about the owner.',
   verifiedHint: 'Verified. What was checked?',
   owner: 'Owner',
   otherDogs: 'Also in the family',

@@ -42,6 +42,8 @@ export const dog: typeof english = {
   verifiedTitle: 'ワクチン接種証明を確認済み',
   verifiedBody:
     '{{date}}に、モデレーターが{{name}}のワクチン接種証明を確認しました。性格や飼い主さんを保証するものではありません。',
+  verifiedBodyUndated:
+    'モデレーターが{{name}}のワクチン接種証明を確認しました。性格や飼い主さんを保証するものではありません。',
   verifiedHint: '確認済み。確認した内容を見る',
   owner: '飼い主さん',
   otherDogs: 'いっしょに暮らす犬',

@@ -1,3 +1,31 @@
 import type { nearby as english } from '../en/nearby';
 
-export const nearby: typeof english = {};
+export const nearby: typeof english = {
+  count_one: '3 km以内に{{shown}}頭',
+  count_other: '3 km以内に{{shown}}頭',
+  matchCount_one: '条件に合う犬は{{shown}}頭',
+  matchCount_other: '条件に合う犬は{{shown}}頭',
+  band: '{{km}} km以内',
+  end: '3 km以内の犬は、これで全部です。',
+  matchEnd: '条件に合う犬は、これで全部です。',
+  card: '{{name}}、{{size}}犬、{{age}}、{{distance}}',
+  cardVerified: 'ワクチン接種確認済み',
+  cardTags: 'タグは{{tags}}',
+  comma: '、',
+  empty: '3 km以内には、まだおさんぽ友だちがいません',
+  emptyBody: 'おさんぽの予定を知らせておくと、新しいご近所さんの目にとまります。',
+  postNotice: 'おさんぽのお知らせを出す',
+  noMatch: '条件に合う犬がいません',
+  noMatchBody: 'ご近所には、ほかの犬がいます。条件を減らしてみてください。',
+  clear: '条件をクリア',
+  filters: '絞り込み',
+  filtersOn: '絞り込み、{{count}}件を適用中',
+  removeFilter: '条件を外す：{{filter}}',
+  paceFilter: 'ペース：{{pace}}',
+  lengthFilter: '長さ：{{length}}',
+  tagsNearby: 'ご近所で使われているタグ',
+  tagLimit: '1頭につくタグは{{count}}個までです。',
+  show_one: '{{shown}}頭を表示',
+  show_other: '{{shown}}頭を表示',
+  showUncounted: '表示する',
+};
