@@ -52,4 +52,6 @@ export const NOTICE_LIMITS = {
 
 export const REQUEST_LIMITS = { perDay: 20, daysAfterDecline: 14, daysAfterWithdrawal: 1 } as const;
 
+export const SOCKET_LIMITS = { frameBytes: 32_000, burstFrames: 200, framesPerSecond: 20 } as const;
+
 export const PAGE_LIMITS = { usual: 30, max: 100 } as const;

@@ -1,5 +1,12 @@
+import { and } from 'drizzle-orm';
+import { friendRequests } from '../db/schema';
 import type { Context, Viewer } from './context';
+import { awaitsAnswerOf } from './request-views';
+import { ownerIsShown } from './visibility';
 
-export async function countRequestsToAnswer(_context: Context, _viewer: Viewer): Promise<number> {
-  return 0;
+export function countRequestsToAnswer({ db }: Context, viewer: Viewer): Promise<number> {
+  return db.$count(
+    friendRequests,
+    and(awaitsAnswerOf(viewer), ownerIsShown(viewer.id, friendRequests.fromUserId)),
+  );
 }

@@ -42,6 +42,8 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
+export const SOCKET_PATH = '/ws';
+
 const readFrameSchema = z.object({
   type: z.literal('read'),
   conversationId: idSchema,
@@ -65,7 +67,7 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('message.ack'), clientId: z.string(), message: messageSchema }),
   z.object({ type: z.literal('message.new'), message: messageSchema }),
-  readFrameSchema,
+  readFrameSchema.extend({ upTo: seqSchema, readerId: idSchema }),
   z.object({
     type: z.literal('refused'),
     clientId: z.string().nullable(),
@@ -84,6 +86,13 @@ export const chatApi = {
     summary: 'My chats, latest first',
     query: pageQuerySchema,
     response: pageSchema(conversationSchema),
+  },
+  read: {
+    method: 'GET',
+    path: '/conversations/:id',
+    summary: 'One of my chats',
+    params: idParamsSchema,
+    response: conversationSchema,
   },
   messages: {
     method: 'GET',

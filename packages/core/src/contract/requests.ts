@@ -43,7 +43,7 @@ export const requestsApi = {
   list: {
     method: 'GET',
     path: '/requests',
-    summary: 'Requests to me or from me, newest first',
+    summary: 'Requests that await my answer, or mine that are open or lately answered, newest first',
     query: pageQuerySchema.extend({ box: z.enum(['incoming', 'outgoing']).default('incoming') }),
     response: pageSchema(friendRequestSchema),
   },

@@ -20,6 +20,9 @@ export const conversations = pgTable(
     /** Raising it locks the row, which puts messages in commit order. */
     lastSeq: integer().notNull().default(0),
     lastMessageAt: instant().notNull(),
+    /** Kept in step under the same lock, so that no list or badge has to count messages. */
+    unreadA: integer().notNull().default(0),
+    unreadB: integer().notNull().default(0),
   },
   (chat) => [
     check('conversations_members_in_order', sql`${chat.userA} < ${chat.userB}`),
@@ -31,6 +34,7 @@ export const conversations = pgTable(
   ],
 );
 
+/** The trigger `messages_from_members` refuses a sender who is not a member. */
 export const messages = pgTable(
   'messages',
   {
@@ -49,10 +53,9 @@ export const messages = pgTable(
     unique('messages_in_order').on(message.conversationId, message.seq),
     unique('messages_client_id').on(message.senderId, message.clientId),
     index('messages_unread')
-      .on(message.conversationId, message.senderId)
+      .on(message.conversationId, message.seq)
       .where(sql`${message.readAt} is null`),
   ],
 );
 
-export type ConversationRow = typeof conversations.$inferSelect;
 export type MessageRow = typeof messages.$inferSelect;

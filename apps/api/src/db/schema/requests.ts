@@ -24,6 +24,8 @@ export const friendRequests = pgTable(
     status: requestStatus().notNull().default('pending'),
     createdAt: instant().notNull(),
     respondedAt: instant(),
+    /** Until then, the trigger `requests_wait_their_turn` refuses the sender another request to this owner. */
+    askAgainAt: instant(),
   },
   (request) => [
     check('requests_between_two', sql`${request.fromUserId} <> ${request.toUserId}`),
@@ -36,7 +38,10 @@ export const friendRequests = pgTable(
       .where(sql`${request.status} = 'pending'`),
     index('requests_by_pair').on(request.fromUserId, request.toUserId),
     index('requests_outgoing').on(request.fromUserId, request.createdAt, request.id),
-    index('requests_incoming').on(request.toUserId, request.createdAt, request.id),
+    index('requests_incoming').on(request.toUserId),
+    index('requests_to_answer')
+      .on(request.toUserId, request.createdAt, request.id)
+      .where(sql`${request.status} = 'pending'`),
     index('requests_by_from_dog').on(request.fromDogId),
     index('requests_by_to_dog').on(request.toDogId),
   ],

@@ -1,0 +1,26 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { conversations } from '../db/schema';
+import type { Viewer } from './context';
+import { ownerIsShown } from './visibility';
+
+const { userA, userB, dogA, dogB, unreadA, unreadB } = conversations;
+
+interface ChatSides {
+  otherOwner: SQL<string | null>;
+  otherDog: SQL<string | null>;
+  unread: SQL<number>;
+  /** The viewer is a member, and the other member is not hidden from them. */
+  isShown: SQL;
+}
+
+/** A `conversations` row as one of its members sees it. */
+export function sidesFor(viewer: Viewer): ChatSides {
+  const isA = sql`${userA} = ${viewer.id}`;
+  const otherOwner = sql<string | null>`(case when ${isA} then ${userB} else ${userA} end)`;
+  return {
+    otherOwner,
+    otherDog: sql`(case when ${isA} then ${dogB} else ${dogA} end)`,
+    unread: sql`(case when ${isA} then ${unreadA} else ${unreadB} end)`,
+    isShown: sql`((${isA} or ${userB} = ${viewer.id}) and ${ownerIsShown(viewer.id, otherOwner)})`,
+  };
+}
