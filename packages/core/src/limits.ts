@@ -26,6 +26,8 @@ export const SIGN_IN_LIMITS = {
   tokenDays: 30,
 } as const;
 
+export const DELETION_LIMITS = { blocksKeptDays: 365 } as const;
+
 export const HOME_LIMITS = { movesPerDay: 5, fixTimeoutMs: 10_000, fixAccuracyM: 500 } as const;
 
 export const DOG_LIMITS = { perOwner: 10, tags: 8, photos: 5, oldestYears: 30 } as const;

@@ -1,3 +1,11 @@
+import { oauthApi } from '@buddy/core';
 import type { Api } from '../http/api';
+import { signInWithProvider } from '../services/oauth';
+import { requirePledge } from '../services/sign-in';
 
-export function oauthRoutes(_api: Api): void {}
+export function oauthRoutes({ context, handle }: Api): void {
+  handle(oauthApi.exchange, ({ body, request }) => {
+    requirePledge(body.pledgeAccepted);
+    return signInWithProvider(context, body, request.ip);
+  });
+}

@@ -18,7 +18,11 @@ function attempts(name: string, max: number, windowMs: number): Allowance {
 const HOURLY_CODES = attempts('codes for this email', SIGN_IN_LIMITS.codesPerHour, HOUR_MS);
 const DAILY_CODES = attempts('codes for this email today', SIGN_IN_LIMITS.codesPerDay, DAY_MS);
 const CODES_PER_ADDRESS = attempts('codes from this network', SIGN_IN_LIMITS.codesPerAddressHour, HOUR_MS);
-const TRIES_PER_ADDRESS = attempts('sign-ins from this network', SIGN_IN_LIMITS.triesPerAddressHour, HOUR_MS);
+export const TRIES_PER_ADDRESS = attempts(
+  'sign-ins from this network',
+  SIGN_IN_LIMITS.triesPerAddressHour,
+  HOUR_MS,
+);
 
 function hashes({ keys }: Context, email: string, code: string): { emailHash: string; codeHash: string } {
   return { emailHash: keys.digest('code email', email), codeHash: keys.digest('code', `${email} ${code}`) };
@@ -88,4 +92,8 @@ export async function signInWithCode(
     if (used.length === 0) throw codeExpired();
     return signInVerified(context, email);
   });
+}
+
+export async function forgetSignInCode(context: Context, email: string): Promise<void> {
+  await context.db.delete(signInCodes).where(eq(signInCodes.emailHash, hashes(context, email, '').emailHash));
 }

@@ -5,11 +5,14 @@ import type { Endpoints } from './endpoint';
 export const oauthSignInSchema = z.object({
   provider: z.enum(['apple', 'google']),
   idToken: z.string().min(1).max(8000),
+  /** The text whose SHA-256, in hex, the app gave to the provider. Apple's tokens need it. */
   nonce: z.string().min(1).max(200).optional(),
+  /** Apple's one-time code, which lets the server revoke the sign-in when the account is deleted. */
   authorizationCode: z.string().min(1).max(2000).optional(),
   pledgeAccepted: z.boolean(),
 });
 export type OauthSignIn = z.infer<typeof oauthSignInSchema>;
+export type Provider = OauthSignIn['provider'];
 
 export const oauthApi = {
   exchange: {
