@@ -1,5 +1,5 @@
 import sharp, { type Sharp } from 'sharp';
-import { jpegSegments, MARKER } from '../../mobile/lib/photos/jpeg';
+import { jpegSegments, MARKER } from '@buddy/core/jpeg';
 
 /** The height of a row of blocks in a JPEG with halved colour resolution, as cameras write it. */
 const BLOCK = 16;

@@ -1,7 +1,7 @@
 import { chromium, type Page } from '@playwright/test';
-import which from 'which';
 import type { OptimizedPhoto } from '../../mobile/lib/photos/optimize';
 import type { RefusalReason } from '../../mobile/lib/photos/refusal';
+import { chromiumOptions } from '../testing/chromium';
 import type { PipelineSite } from './pipeline-site';
 
 export type Outcome = { ms: number } & (
@@ -13,7 +13,7 @@ export async function withPipelinePage(
   site: PipelineSite,
   use: (page: Page) => Promise<void>,
 ): Promise<void> {
-  const browser = await chromium.launch({ executablePath: which.sync('chromium') });
+  const browser = await chromium.launch(chromiumOptions());
   try {
     const page = await browser.newPage();
     await page.goto(site.url);

@@ -1,16 +1,10 @@
 import { PHOTO_LIMITS } from '@buddy/core';
+import type { Bytes } from '@buddy/core/bytes';
 import { File } from 'expo-file-system';
 import { Image, type ImageRef as LoadedImage } from 'expo-image';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import { discardFile } from './local-files';
-import {
-  type Bytes,
-  type DecodedPicture,
-  longestEdge,
-  type PictureHeader,
-  sameSize,
-  type Size,
-} from './picture';
+import { type DecodedPicture, longestEdge, type PictureHeader, sameSize, type Size } from './picture';
 import { PhotoRefusal } from './refusal';
 
 async function render(source: string | LoadedImage | ImageRef, size?: Size): Promise<ImageRef> {

@@ -1,6 +1,6 @@
-import { textAt, viewOf } from './bytes';
-import { isFrameHeader, jpegSegments } from './jpeg';
-import type { Bytes, PictureFormat, PictureHeader, Size } from './picture';
+import { type Bytes, textAt, viewOf } from '@buddy/core/bytes';
+import { isFrameHeader, jpegSegments } from '@buddy/core/jpeg';
+import type { PictureFormat, PictureHeader, Size } from './picture';
 
 type FileKind = PictureFormat | 'pdf' | 'video' | 'unsupported';
 type Measured = Size & { animated?: boolean };

@@ -1,6 +1,6 @@
 import { PHOTO_LIMITS } from '@buddy/core';
 import { fileKind, pictureHeader } from './header';
-import { endOfPicture, MARKER } from './jpeg';
+import { jpegSegments, MARKER, pastMarker } from '@buddy/core/jpeg';
 import { fileSize, readFile } from './local-files';
 import type { PictureHeader } from './picture';
 import { PhotoRefusal } from './refusal';
@@ -16,7 +16,10 @@ export interface InspectedFile extends PictureHeader {
 async function isCutShort(uri: string, bytes: number): Promise<boolean> {
   const [first, second] = await readFile(uri, bytes - 2, bytes);
   if (first === 0xff && second === MARKER.endOfImage) return false;
-  return endOfPicture(await readFile(uri, 0, bytes)) === null;
+  // Some cameras put more after the picture, such as a motion photo's video.
+  const whole = await readFile(uri, 0, bytes);
+  const scan = jpegSegments(whole).find(({ marker }) => marker === MARKER.scan);
+  return !scan || pastMarker(whole, MARKER.endOfImage, scan.end) === null;
 }
 
 /** Measures a picked file without decoding it, and refuses what cannot become a photo. */

@@ -1,6 +1,6 @@
+import type { Bytes } from '@buddy/core/bytes';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import type { Bytes } from './picture';
 
 const OPTIMIZED_FOLDER = 'OptimizedPhotos';
 /** Ours, and those in which the picker and the manipulator leave their files. */

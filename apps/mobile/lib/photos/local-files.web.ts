@@ -1,5 +1,5 @@
+import type { Bytes } from '@buddy/core/bytes';
 import { heldBlob, holdBlob } from './browser/blobs';
-import type { Bytes } from './picture';
 
 export { dropBlob as discardFile } from './browser/blobs';
 

@@ -1,10 +1,16 @@
 import { decodePicture } from './encoder';
+import { createGate } from './gate';
 import { type InspectedFile, inspectFile } from './inspect';
 import { discardFile, keepJpeg } from './local-files';
-import { withMemoryFor } from './memory-gate';
 import type { Size } from './picture';
 import { fitToLimits } from './policy';
 import { PhotoRefusal } from './refusal';
+
+const DECODED_AT_ONCE = 2;
+/** A picture with more pixels is decoded alone. */
+const LARGE_PIXELS = 24_000_000;
+
+const withMemory = createGate(DECODED_AT_ONCE);
 
 export interface OptimizedPhoto extends Size {
   /** A temporary file, which the caller discards. */
@@ -32,7 +38,8 @@ async function convert(uri: string, file: InspectedFile, signal: AbortSignal): P
 export async function optimizePhoto(uri: string, signal: AbortSignal): Promise<OptimizedPhoto> {
   try {
     const file = await inspectFile(uri);
-    return await withMemoryFor(file, () => convert(uri, file, signal));
+    const places = file.width * file.height > LARGE_PIXELS ? DECODED_AT_ONCE : 1;
+    return await withMemory(() => convert(uri, file, signal), places);
   } catch (error) {
     throw error instanceof PhotoRefusal ? error : new PhotoRefusal({ cause: 'unreadable' }, error);
   } finally {

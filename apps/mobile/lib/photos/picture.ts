@@ -1,9 +1,9 @@
+import type { Bytes } from '@buddy/core/bytes';
+
 export interface Size {
   width: number;
   height: number;
 }
-
-export type Bytes = Uint8Array<ArrayBuffer>;
 
 export type PictureFormat = 'jpeg' | 'png' | 'gif' | 'webp' | 'bmp' | 'heic' | 'avif';
 

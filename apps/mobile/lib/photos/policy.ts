@@ -1,6 +1,7 @@
 import { PHOTO_LIMITS } from '@buddy/core';
-import { withoutMetadata } from './jpeg';
-import { type Bytes, type DecodedPicture, longestEdge, scaledDown, type Size } from './picture';
+import type { Bytes } from '@buddy/core/bytes';
+import { withoutMetadata } from '@buddy/core/jpeg';
+import { type DecodedPicture, longestEdge, scaledDown, type Size } from './picture';
 
 const USUAL_QUALITY = 0.8;
 const LOWEST_QUALITY = 0.5;
@@ -39,7 +40,10 @@ export async function fitToLimits(picture: DecodedPicture, signal: AbortSignal):
   async function encode(edge: number, quality: number): Promise<FittedJpeg> {
     if (signal.aborted) throw new Error('The photo was removed');
     const size = scaledDown(picture.size, edge);
-    return { ...size, quality, jpeg: withoutMetadata(await picture.toJpeg(size, quality)) };
+    // Apple's encoders add EXIF of their own, and Android's can append a gain map with XMP.
+    const jpeg = withoutMetadata(await picture.toJpeg(size, quality));
+    if (!jpeg) throw new Error('The encoder gave an incomplete JPEG');
+    return { ...size, quality, jpeg };
   }
 
   let result = await encode(PHOTO_LIMITS.longestEdge, USUAL_QUALITY);

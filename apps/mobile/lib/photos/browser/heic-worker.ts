@@ -1,5 +1,5 @@
+import type { Bytes } from '@buddy/core/bytes';
 import startLibheif, { type HeifImage } from 'libheif-js/libheif-wasm/libheif-bundle.js';
-import type { Bytes } from '../picture';
 import { profiledBmp } from './profiled-bmp';
 import { servePictures } from './serve-pictures';
 import { bitmapSource } from './source';

@@ -1,6 +1,6 @@
-import { joinBytes, viewOf } from '../bytes';
-import { type JpegSegment, MARKER, pastMarker } from '../jpeg';
-import type { Bytes, Size } from '../picture';
+import { type Bytes, joinBytes, viewOf } from '@buddy/core/bytes';
+import { type JpegSegment, MARKER, pastMarker } from '@buddy/core/jpeg';
+import type { Size } from '../picture';
 
 const END_OF_IMAGE = Uint8Array.of(0xff, MARKER.endOfImage);
 /** Restart markers count from 0 to 7 and round again, and a decoder expects a picture's first to be 0. */

@@ -1,6 +1,6 @@
-import { textAt, viewOf } from '../bytes';
-import { type JpegSegment, MARKER } from '../jpeg';
-import type { Bytes, Size } from '../picture';
+import { type Bytes, textAt, viewOf } from '@buddy/core/bytes';
+import { type JpegSegment, MARKER } from '@buddy/core/jpeg';
+import type { Size } from '../picture';
 
 const ORIENTATION_TAG = 0x0112;
 const ENTRY_BYTES = 12;

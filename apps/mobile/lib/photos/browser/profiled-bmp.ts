@@ -1,4 +1,5 @@
-import type { Bytes, Size } from '../picture';
+import type { Bytes } from '@buddy/core/bytes';
+import type { Size } from '../picture';
 
 const FILE_HEADER_BYTES = 14;
 const INFO_HEADER_BYTES = 124;

@@ -1,5 +1,6 @@
-import { jpegSegments, MARKER } from '../jpeg';
-import type { Bytes, Size } from '../picture';
+import type { Bytes } from '@buddy/core/bytes';
+import { jpegSegments, MARKER } from '@buddy/core/jpeg';
+import type { Size } from '../picture';
 import { jpegStrips, type Strip } from './jpeg-strips';
 import { jpegOrientation, uprightSize } from './orientation';
 import { blankCanvas, type Source } from './source';

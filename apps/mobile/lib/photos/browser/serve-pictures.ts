@@ -1,4 +1,5 @@
-import { type Bytes, sameSize, type Size } from '../picture';
+import type { Bytes } from '@buddy/core/bytes';
+import { sameSize, type Size } from '../picture';
 import type { DecodeRequest, WorkerReply, WorkerRequest } from './messages';
 import { blankCanvas, type Source } from './source';
 
