@@ -1,3 +1,42 @@
-export function DogEditorScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DogEditorForm } from '@/components/dog-editor/DogEditorForm';
+import { Button } from '@/components/ui/Button';
+import { PendingView, StateView } from '@/components/ui/StateView';
+import { useMyDogs } from '@/hooks/use-my-dogs';
+import { useScreenTitle } from '@/hooks/use-screen-title';
+import type { ScreenProps } from '@/lib/navigation/routes';
+import { showToast } from '@/stores/toast';
+
+export function DogEditorScreen({ navigation, route }: ScreenProps<'DogEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const dogId = route.params?.dogId;
+  const query = useMyDogs();
+  const listed = query.data?.find(({ id }) => id === dogId);
+  // A dog that leaves the list while it is open, as a deleted one does, keeps its form until the screen closes.
+  const [dog, setDog] = useState(listed);
+  if (listed && listed !== dog) setDog(listed);
+  useScreenTitle(dog ? t('editor.editTitle', { name: dog.name }) : dogId ? '' : t('editor.addTitle'));
+
+  function closeWith(message: string): void {
+    navigation.goBack();
+    showToast(message);
+  }
+
+  if (dogId && !dog) {
+    if (!query.data || query.isFetching) return <PendingView query={query} />;
+    return (
+      <StateView icon="paw" title={t('dog.gone')}>
+        <Button label={t('common.back')} onPress={navigation.goBack} />
+      </StateView>
+    );
+  }
+  return (
+    <DogEditorForm
+      key={dogId}
+      dog={dog}
+      onSaved={({ name }) => closeWith(t('editor.saved', { name }))}
+      onDeleted={({ name }) => closeWith(t('editor.deleted', { name }))}
+    />
+  );
 }

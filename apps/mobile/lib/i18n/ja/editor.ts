@@ -1,3 +1,132 @@
 import type { editor as english } from '../en/editor';
 
-export const editor: typeof english = {};
+export const editor: typeof english = {
+  addTitle: '愛犬を登録',
+  editTitle: '{{name}}を編集',
+  restored: '保存前の下書きを復元しました。',
+  waiting: '写真の送信を待っています',
+  saved: '{{name}}のプロフィールを保存しました',
+  checkFields: 'まだ保存されていません。赤く表示された項目を確認してください。',
+  photosUnfinished:
+    '送信できなかった写真があるため、まだ保存されていません。写真を確認して、もう一度保存してください。',
+  photoUnavailable:
+    'サーバーに残っていない写真があります。ぼやけて見える写真を削除して、追加し直してください。',
+  delete: '{{name}}を削除',
+  deleteTitle: '{{name}}を削除しますか？',
+  deleteMessage: 'プロフィール、写真、おさんぽ予告が削除され、元に戻せません。チャットは残ります。',
+  deleted: '{{name}}を削除しました',
+  hidden:
+    'モデレーターが{{name}}を非表示にしました。プロフィールとおさんぽ予告は、ご近所さんに表示されません。',
+  moderatorNote: 'モデレーターより：{{note}}',
+
+  basics: '基本情報',
+  name: '名前',
+  birthYear: '生まれた年（西暦）',
+  birthYearHint: '例：{{example}}。おおよそで大丈夫です。',
+  birthYearInvalid: '西暦4桁で入力してください。',
+  traits: 'あてはまるものをすべて選択',
+  personalityNote: '性格についてひとこと',
+  personalityNoteExample: '最初は人見知り。慣れると追いかけっこが大好き。',
+  walkPreference: 'おさんぽの好み',
+  walkPreferenceExample: '早朝の静かな道が好きです。',
+  meeting: 'ほかの犬と会うとき',
+  cautionsExample: 'おもちゃを守ります。おやつはあげないでください。',
+  firstMeetMemoExample: 'あいさつの前に、少し並んで歩かせてください。',
+
+  tags: {
+    label: 'タグを追加',
+    addNamed: 'タグ「{{tag}}」を追加',
+    remove: 'タグ「{{tag}}」を削除',
+    hint: '{{used}} / {{limit}}個。最初の3つがカードに表示されます。',
+    suggestions: {
+      morning: '朝さんぽ',
+      evening: '夕方さんぽ',
+      ball: 'ボール大好き',
+      puppy: 'パピー',
+      senior: 'シニア',
+      smallDogs: '小型犬となかよし',
+    },
+  },
+
+  photos: {
+    title: '写真',
+    hint: '家の外観や迷子札が写らないようにしましょう。写真は送信前に端末内で縮小され、位置情報も取り除かれます。',
+    invitation: 'ご近所さんに愛犬を紹介しましょう',
+    room: '写真は1〜{{limit}}枚追加できます。',
+    full: '写真は{{limit}}枚までです。入れ替えるには1枚削除してください。',
+    required: '写真を1枚以上追加してください。',
+    add: '写真を追加',
+    camera: '写真を撮る',
+    main: 'メイン写真',
+    unnamed: '愛犬の名前',
+    numbered: '写真{{position}}',
+    makeMain: '写真{{position}}をメインにする',
+    earlier: '写真{{position}}を上へ移動',
+    later: '写真{{position}}を下へ移動',
+    remove: '写真{{position}}を削除',
+    retry: '写真{{position}}を再試行',
+    optimizing: '最適化中…',
+    uploading: '送信中 {{percent}}%',
+    uploadProgress: '送信の進み具合',
+    failed: '送信できませんでした。{{reason}}',
+    openSettings: '設定を開く',
+  },
+
+  proof: {
+    title: 'ワクチン接種証明',
+    privacy:
+      '証明書を見られるのは、あなたとモデレーターだけです。承認されると、ご近所さんには「確認済み」バッジだけが表示されます。',
+    status: {
+      none: '証明書は未提出',
+      pending: '証明書を確認中',
+      verified: '確認済み',
+      rejected: '証明書が不承認',
+    },
+    detail: {
+      none: '提出は任意です。明るい場所で平らに置き、小さな文字まで読めるよう画面いっぱいに撮影してください。',
+      pending: 'モデレーターが確認します。',
+      verified: '証明書、名前、生まれた年を変更すると、再確認になります。',
+      rejected: '新しい証明書を提出できます。',
+    },
+    fresh: '新しい証明書',
+    freshDetail: '保存すると、モデレーターが確認するまで「確認中」になります。',
+    add: '証明書を追加',
+    replace: '証明書を変更',
+    camera: '撮影する',
+    view: '証明書を見る',
+    remove: '新しい証明書を取り消す',
+    retry: '証明書を再試行',
+  },
+
+  omission: {
+    refused: '{{name}}は追加できませんでした。{{reason}}',
+    unnamed: 'この写真',
+    tooMany_one: '写真は{{limit}}枚までのため、{{count}}枚は追加されませんでした',
+    tooMany_other: '写真は{{limit}}枚までのため、{{count}}枚は追加されませんでした',
+    named: '{{summary}}：{{names}}',
+    lapsed: '保存前の写真は1日で削除されます。足りない写真を追加し直してください。',
+    interrupted: '送信が終わっていない写真がありました。もう一度追加してください。',
+    cameraDenied: 'カメラの使用が許可されていません。設定で許可するか、撮影済みの写真を選んでください。',
+    pickerFailed:
+      '写真を開けませんでした。クラウド上の写真の場合は、通信状況を確認してもう一度お試しください。',
+  },
+
+  refusal: {
+    tooManyBytes: 'サイズが{{size}}あり、上限の{{limit}} MBを超えています。',
+    tooManyPixels: '{{size}}メガピクセルあり、上限の{{limit}}メガピクセルを超えています。',
+    empty: 'ファイルが空です。',
+    broken: 'ファイルが壊れているか、途中で切れています。',
+    undecodable: 'ファイルが壊れているか、この端末では開けない形式です。',
+    pdf: 'PDFは使えません。ページの写真かスクリーンショットを選んでください。',
+    video: '動画は使えません。写真を選んでください。',
+    unsupported: '使える形式はJPEG、HEIC、PNG、WebP、AVIF、GIF、BMPです。',
+    unreadable: '処理できませんでした。通信状況と空き容量を確認して、もう一度お試しください。',
+  },
+
+  myDogs: {
+    title: 'うちの子',
+    empty: '愛犬を登録すると、ご近所に表示され、おさんぽ予告やあいさつができるようになります。',
+    full: '登録できるのは{{limit}}頭までです。',
+    preview: '{{name}}のページをプレビュー',
+  },
+};

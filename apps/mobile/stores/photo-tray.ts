@@ -1,0 +1,153 @@
+import type { PhotoKind } from '@buddy/core';
+import { randomUUID } from 'expo-crypto';
+import { createStore, type StoreApi } from 'zustand';
+import { discardFile } from '@/lib/photos/local-files';
+import { optimizePhoto, type OptimizedPhoto } from '@/lib/photos/optimize';
+import type { PhotoSource, PickedFile } from '@/lib/photos/picked';
+import { pickPhotos } from '@/lib/photos/picker';
+import type { PhotoRefusal } from '@/lib/photos/refusal';
+import { hasLapsed, isUnderWay, type Omission, type TrayPhoto } from '@/lib/photos/tray-photo';
+import { uploadPhoto } from '@/lib/photos/upload';
+
+export interface TrayState {
+  photos: TrayPhoto[];
+  omissions: Omission[];
+}
+
+/** The photos of one editor, each going its own way from the picker to the server. */
+export interface PhotoTray extends StoreApi<TrayState> {
+  add(source: PhotoSource): Promise<void>;
+  remove(id: string): void;
+  move(id: string, index: number): void;
+  retry(id: string): void;
+  dismissOmissions(): void;
+  /** Retries what failed and waits for what is under way. True if no photo was lost or failed meanwhile. */
+  finish(): Promise<boolean>;
+  /** Cancels what is under way, and releases every file. */
+  close(): void;
+}
+
+export function createPhotoTray(kind: PhotoKind, capacity: number, initial: TrayState): PhotoTray {
+  const store = createStore(() => initial);
+  const jobs = new Map<string, AbortController>();
+  const current = (): TrayPhoto[] => store.getState().photos;
+  const setPhotos = (photos: TrayPhoto[]): void => store.setState({ photos });
+  const put = (next: TrayPhoto): void =>
+    setPhotos(current().map((photo) => (photo.id === next.id ? next : photo)));
+  const omit = (omission: Omission): void =>
+    store.setState(({ omissions }) => ({ omissions: [...omissions, omission] }));
+  let closings = 0;
+
+  function startJob(id: string): AbortSignal {
+    const job = new AbortController();
+    jobs.set(id, job);
+    return job.signal;
+  }
+
+  function release(photo: TrayPhoto): void {
+    jobs.get(photo.id)?.abort();
+    jobs.delete(photo.id);
+    if ('file' in photo) discardFile(photo.file.uri);
+  }
+
+  function removeWhere(isGone: (photo: TrayPhoto) => boolean): void {
+    current().filter(isGone).forEach(release);
+    setPhotos(current().filter((photo) => !isGone(photo)));
+  }
+
+  async function upload(id: string, file: OptimizedPhoto): Promise<void> {
+    const signal = startJob(id);
+    const onProgress = (progress: number): void => put({ id, stage: 'uploading', file, progress });
+    onProgress(0);
+    try {
+      const photo = await uploadPhoto({ uri: file.uri, fields: { kind, clientId: id }, signal, onProgress });
+      put({
+        id,
+        stage: 'uploaded',
+        photo,
+        fresh: { originalBytes: file.originalBytes, uploadedAt: Date.now() },
+      });
+      discardFile(file.uri);
+    } catch (error) {
+      put({ id, stage: 'failed', file, error });
+    }
+  }
+
+  function take({ uri, name }: PickedFile): void {
+    const id = randomUUID();
+    const signal = startJob(id);
+    setPhotos([...current(), { id, stage: 'optimizing' }]);
+    optimizePhoto(uri, signal).then(
+      (file) => (signal.aborted ? discardFile(file.uri) : upload(id, file)),
+      ({ reason }: PhotoRefusal) => {
+        if (signal.aborted) return;
+        omit({ why: 'refused', name, reason });
+        removeWhere((photo) => photo.id === id);
+      },
+    );
+  }
+
+  function retry(id: string): void {
+    const photo = current().find((candidate) => candidate.id === id);
+    if (photo?.stage === 'failed') void upload(id, photo.file);
+  }
+
+  function whenIdle(): Promise<void> {
+    return new Promise((resolve) => {
+      const check = (): void => {
+        if (current().some(isUnderWay)) return;
+        unsubscribe();
+        resolve();
+      };
+      const unsubscribe = store.subscribe(check);
+      check();
+    });
+  }
+
+  return {
+    ...store,
+    retry,
+    remove: (id) => removeWhere((photo) => photo.id === id),
+    dismissOmissions: () => store.setState({ omissions: [] }),
+
+    async add(source) {
+      const closingsBefore = closings;
+      const picked = await pickPhotos(source, capacity - current().length).catch(() => 'failed' as const);
+      store.setState({ omissions: [] });
+      if (typeof picked === 'string')
+        return omit({ why: picked === 'denied' ? 'cameraDenied' : 'pickerFailed' });
+
+      const room = closings === closingsBefore ? capacity - current().length : 0;
+      picked.slice(0, room).forEach(take);
+      const surplus = picked.slice(room);
+      for (const { uri } of surplus) discardFile(uri);
+      if (surplus.length > 0) omit({ why: 'tooMany', names: surplus.map(({ name }) => name) });
+    },
+
+    move(id, index) {
+      const moved = current().filter((photo) => photo.id === id);
+      const others = current().filter((photo) => photo.id !== id);
+      setPhotos([...others.slice(0, index), ...moved, ...others.slice(index)]);
+    },
+
+    async finish() {
+      const closingsBefore = closings;
+      const told = store.getState().omissions;
+      if (current().some(hasLapsed)) {
+        omit({ why: 'lapsed' });
+        removeWhere(hasLapsed);
+      }
+      for (const { id } of current()) retry(id);
+      await whenIdle();
+      const { photos, omissions } = store.getState();
+      const nothingLost =
+        closings === closingsBefore && omissions.every((omission) => told.includes(omission));
+      return nothingLost && photos.every(({ stage }) => stage === 'uploaded');
+    },
+
+    close() {
+      closings += 1;
+      removeWhere(({ stage }) => stage !== 'uploaded');
+    },
+  };
+}
