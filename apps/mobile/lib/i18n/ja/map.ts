@@ -1,3 +1,40 @@
 import type { map as english } from '../en/map';
 
-export const map: typeof english = {};
+export const map: typeof english = {
+  label: '地図',
+  search: '町を検索（ひらがな・ローマ字）',
+  clearSearch: '検索をクリア',
+  searching: '検索中…',
+  noTowns: '見つかりませんでした。「しぶや」のように、ひらがなかローマ字で入力してください。',
+  zoomIn: '拡大',
+  zoomOut: '縮小',
+  pinCentre: '地図の中央にピンを置く',
+  closeIn: '町を検索するか、タップして拡大',
+  placePin: '地図をタップしてピンを置きます',
+  movePin: 'タップかドラッグでピンを動かせます',
+  approximate: '道路のない簡易地図です。© GeoNames',
+  failed: '詳細地図を読み込めないため、簡易地図を表示しています。© GeoNames',
+  retry: '詳細地図を試す',
+  home: {
+    screen: 'ホームエリア',
+    saved: 'ホームエリアを設定しました',
+    title: 'お住まいはどのあたり？',
+    square: '保存するのは200m四方の区画だけ',
+    squareDetail: '正確な位置をサーバーに送ったり、保存したりすることはありません。',
+    distance: 'ご近所に見えるのは距離だけ',
+    distanceDetail:
+      '「1.2 km」のように表示され、地図には出ません。手間をかければ区画は推測できますが、その中のどの家かは分かりません。',
+    once: '位置を追跡することはありません',
+    onceDetail: '現在地の取得は一度きりです。ご自宅で行うか、地図から選んでください。',
+    locate: '現在地を使う',
+    pick: '地図から選ぶ',
+    save: 'ここをホームエリアにする',
+    leaveMap: '現在地で設定する',
+    failures: {
+      denied: '位置情報を許可しなくても使えます。地図からご自宅を選んでください。',
+      servicesOff: '位置情報サービスがオフです。地図からご自宅を選んでください。',
+      noFix: '現在地を取得できませんでした。地図からご自宅を選んでください。',
+      coarse: '現在地の精度が足りませんでした。地図からご自宅を選んでください。',
+    },
+  },
+};
