@@ -3,6 +3,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { createApi, guardRoutes } from './http/api';
 import { sendFailure } from './http/failures';
 import { serveOpenApi } from './http/openapi';
+import { acceptEmptyJson, cutOffRefusedBodies } from './http/request-bodies';
 import { addSecurityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
 import { MINUTE_MS } from './lib/clock';
@@ -11,14 +12,6 @@ import { FEATURES } from './routes';
 import type { Context } from './services/context';
 
 const JSON_BODY_BYTES = 64_000;
-
-/** Some clients name JSON as the type of every call, also of those that have no body. */
-function acceptEmptyJson(app: FastifyInstance): void {
-  const parse = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
-    text === '' ? done(null, undefined) : parse(request, text, done),
-  );
-}
 
 /** The whole server, not yet listening. */
 export async function buildServer(context: Context, webFolder?: string): Promise<FastifyInstance> {
@@ -40,6 +33,7 @@ export async function buildServer(context: Context, webFolder?: string): Promise
     log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) }, 'Answered');
   });
   acceptEmptyJson(app);
+  cutOffRefusedBodies(app);
 
   await addSecurityHeaders(app);
   guardRoutes(app, context);

@@ -45,9 +45,26 @@ async function thumbhashOf(picture: Sharp): Promise<string> {
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }
 
-function cardOf(picture: Sharp): Promise<Buffer> {
-  return picture
-    .resize(CARD_EDGE, CARD_EDGE, { position: sharp.strategy.attention })
+/**
+ * A square halfway between the middle and the most eye-catching part. People aim at their dog, so the middle is
+ * usually right, while sharp's own pick often goes for a paw or a wall and cuts the face in two.
+ */
+async function cardOf(picture: () => Sharp, width: number, height: number): Promise<Buffer> {
+  const side = Math.min(width, height);
+  const { info } = await picture()
+    .resize(side, side, { position: sharp.strategy.attention })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const start = (length: number, offset = 0): number =>
+    Math.round(((length - side) / 2 + Math.abs(offset)) / 2);
+  return picture()
+    .extract({
+      left: start(width, info.cropOffsetLeft),
+      top: start(height, info.cropOffsetTop),
+      width: side,
+      height: side,
+    })
+    .resize(CARD_EDGE, CARD_EDGE)
     .jpeg({ quality: CARD_QUALITY, mozjpeg: true })
     .toBuffer();
 }
@@ -74,7 +91,7 @@ export async function checkPhoto(upload: Buffer): Promise<CheckedPhoto> {
   const showsAsItIs = (header.orientation ?? 1) === 1 && header.space !== 'cmyk';
   const [jpeg, card, thumbhash] = await Promise.all([
     showsAsItIs ? stripped : redraw(picture()),
-    cardOf(picture()),
+    cardOf(picture, width, height),
     thumbhashOf(picture()),
   ]);
   return { jpeg, card, width, height, thumbhash };

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { dogsApi, snapToGrid, type DogInput, type Point } from '@buddy/core';
 import sharp from 'sharp';
 import { pointAway } from '../lib/point-away';
@@ -34,4 +35,10 @@ export function dogInput(photoKeys: string[], changes: Partial<DogInput> = {}) {
 export async function addDogFor(owner: Client, changes: Partial<DogInput> = {}) {
   const { objectKey } = await owner.upload(await makeJpeg());
   return owner.call(dogsApi.create, { body: dogInput([objectKey], changes) });
+}
+
+/** The hardest kind of picture to compress, and the same every time. */
+export function noisyPicture(width: number, height: number) {
+  const noise = createHash('shake256', { outputLength: width * height * 3 }).digest();
+  return sharp(noise, { raw: { width, height, channels: 3 } });
 }
