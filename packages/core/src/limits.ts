@@ -56,4 +56,6 @@ export const REQUEST_LIMITS = { perDay: 20, daysAfterDecline: 14, daysAfterWithd
 
 export const SOCKET_LIMITS = { frameBytes: 32_000, burstFrames: 200, framesPerSecond: 20 } as const;
 
+export const REPORT_LIMITS = { perDay: 20, copiedMessages: 30 } as const;
+
 export const PAGE_LIMITS = { usual: 30, max: 100 } as const;

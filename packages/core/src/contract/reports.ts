@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { TEXT_LIMITS } from '../limits';
 import { paragraphSchema } from '../text';
 import { idSchema, timeSchema } from './common';
+import { dogFactsSchema } from './dogs';
 import type { Endpoints } from './endpoint';
 
 export const REPORT_REASONS = ['commercial', 'harassment', 'fake', 'unsafe', 'other'] as const;
@@ -19,6 +20,28 @@ export type ReportInput = z.output<typeof reportInputSchema>;
 
 /** Who is reported, and where the reporter met them. */
 export type ReportSubject = Omit<ReportInput, 'reason' | 'detail'>;
+
+/** What was reported, as it read at that moment. Later edits cannot reach it. */
+export const evidenceSchema = z.object({
+  nickname: z.string(),
+  /** The report named one dog. It stays true when that dog is deleted. */
+  aboutOneDog: z.boolean(),
+  dogs: z.array(
+    dogFactsSchema.pick({
+      id: true,
+      name: true,
+      tags: true,
+      personalityNote: true,
+      walkPreference: true,
+      cautions: true,
+      firstMeetMemo: true,
+    }),
+  ),
+  notice: z.object({ startsAt: timeSchema, placeName: z.string(), note: z.string() }).nullable(),
+  /** A hello, or a chat's latest messages, oldest first. */
+  messages: z.array(z.object({ byReporter: z.boolean(), body: z.string(), createdAt: timeSchema })),
+});
+export type Evidence = z.infer<typeof evidenceSchema>;
 
 export const reportSchema = z.object({
   id: idSchema,

@@ -1,3 +1,4 @@
+import { MODERATION_ACTIONS } from '@buddy/core';
 import { sql } from 'drizzle-orm';
 import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
@@ -5,14 +6,7 @@ import { dogs } from './dogs';
 import { reports } from './reports';
 import { users } from './users';
 
-export const moderationVerb = pgEnum('moderation_verb', [
-  'dismiss',
-  'hide',
-  'suspend',
-  'undo',
-  'approve',
-  'reject',
-]);
+export const moderationVerb = pgEnum('moderation_verb', MODERATION_ACTIONS);
 
 /** Who decided what, and when. A row is about a report, or about the proof of `dogId`. */
 export const moderationActions = pgTable(

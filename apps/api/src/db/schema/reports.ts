@@ -1,4 +1,4 @@
-import { REPORT_REASONS } from '@buddy/core';
+import { REPORT_REASONS, type Evidence } from '@buddy/core';
 import { sql } from 'drizzle-orm';
 import { index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
@@ -17,8 +17,8 @@ export const reports = pgTable(
     targetDogId: uuid().references(() => dogs.id, { onDelete: 'set null' }),
     reason: reportReason().notNull(),
     detail: text().notNull(),
-    /** A copy of what was reported, which later edits cannot reach. */
-    evidence: jsonb(),
+    /** Erased once the report is handled and the reporter has deleted their account. */
+    evidence: jsonb().$type<Evidence>(),
     status: reportStatus().notNull().default('open'),
     createdAt: instant().notNull(),
     handledAt: instant(),
