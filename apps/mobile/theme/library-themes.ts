@@ -1,6 +1,8 @@
-import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
+import type { Theme } from '@react-navigation/native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import { palettes, type Scheme } from './tokens';
+
+const SYSTEM_FONT = 'System';
 
 function paperTheme(scheme: Scheme): MD3Theme {
   const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
@@ -8,7 +10,7 @@ function paperTheme(scheme: Scheme): MD3Theme {
   return {
     ...base,
     fonts: configureFonts({
-      config: { fontFamily: DefaultTheme.fonts.regular.fontFamily, letterSpacing: 0 },
+      config: { fontFamily: SYSTEM_FONT, letterSpacing: 0 },
     }),
     colors: {
       ...base.colors,
@@ -47,7 +49,13 @@ function paperTheme(scheme: Scheme): MD3Theme {
 function navigationTheme(scheme: Scheme): Theme {
   const { accent, page, card, text, separator, danger } = palettes[scheme];
   return {
-    ...(scheme === 'dark' ? DarkTheme : DefaultTheme),
+    dark: scheme === 'dark',
+    fonts: {
+      regular: { fontFamily: SYSTEM_FONT, fontWeight: '400' },
+      medium: { fontFamily: SYSTEM_FONT, fontWeight: '500' },
+      bold: { fontFamily: SYSTEM_FONT, fontWeight: '600' },
+      heavy: { fontFamily: SYSTEM_FONT, fontWeight: '700' },
+    },
     colors: { primary: accent, background: page, card, text, border: separator, notification: danger },
   };
 }

@@ -75,6 +75,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: corners.row,
     backgroundColor: colors.card,
     color: colors.text,
+    outlineColor: colors.accent,
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   invalid: { borderColor: colors.danger },
