@@ -1,32 +1,57 @@
-const ENGLISH_TERMS = [
-  /\b(?:for|on) sale\b/,
-  /\b(?:pupp(?:y|ies)|pups?|dogs?|litter) sales?\b/,
+const PUPS = '(?:pupp(?:y|ies)|pups?|litters?)';
+const PRICE = '(?:[$£€¥] ?\\d[\\d,]{2,}|\\d[\\d,]{2,} ?(?:dollars|usd|pounds|euros?|yen))';
+
+const ENGLISH_OFFERS = [
+  // Sale
+  /\b(?:for|on|4)[ -]?sale\b/,
+  /(?<!\b(?:garage|yard|bake|boot|jumble|rummage) )\bsales?\b(?! (?:rep|manager|team|job)\w*)/,
   /\b(?:sell|sells|selling)\b/,
-  /\b(?:for|needs?|seeking) adoption\b/,
-  /\badoption (?:fees?|available|enquir\w+|inquir\w+)\b/,
-  /\b(?:adopt (?:me|him|her|them|my|our|a pupp?y?)|to adopt out|adoptable)\b/,
+  /\b(?:buy (?:my|our|a|him|her) (?:dog|pup\w*)|reserve (?:yours|a pup\w*)|taking deposits|asking price)\b/,
+  /\b(?:dm|message|call|text|ask)(?: me| us)? for (?:the )?pric\w+/,
+  new RegExp(
+    `\\b${PUPS}(?: \\w+){0,2} (?:available(?! (?:for|to) (?:a )?(?:walk|play))|ready to (?:go home|leave))\\b`,
+  ),
+  new RegExp(`\\b${PUPS}\\b[^.!?]{0,30}?${PRICE}`),
+  new RegExp(`${PRICE} (?:each|obo|ono|per ${PUPS})\\b`),
+  // Adoption
+  /\badoptions?\b(?! (?:day|date|anniversary|story))/,
+  /\b(?:adoptable|adopt (?:me|him|her|them|my|our|this|out|a (?:dog|pup\w*))|(?:ready|available) to (?:adopt|be adopted))\b/,
   /\bre-?hom(?:e|ing)\b/,
-  /\b(?:free to (?:a )?good|needs? a (?:new|forever)|looking for a (?:new|forever)) home\b/,
+  /\b(?:be|being) re-?homed\b/,
+  /\b(?:free to|needs?|looking for|seeking) (?:an? |his |her |their )?(?:new|good|loving|forever|furever) (?:home|owner)s?\b/,
+  /\b(?:free|giv(?:e|ing) away(?: my| our)?) (?:puppies|pups)\b/,
+  // Stud
   /\bstuds?\b/,
-  /\b(?:breeding|mating)\b/,
-  /\b(?:pupp(?:y|ies)|pups|litter)(?: \w+)? available\b/,
+  /\b(?:breeding|mating|to breed|(?:breed|mate) (?:him|her|with))\b/,
 ];
 
-const JAPANESE_TERMS = [
-  /(?<!自動)販売|売ります|お売り|売却|売って(?:い)?ます/,
-  /里親(?:さん|様|さま)?を?(?:募集|探|さが)|飼い主(?:さん|様)?を?募集/,
-  /譲ります|お譲り|ゆずります|譲渡(?:します|希望|先|費)/,
-  /交配|種付け|繁殖(?:相手|希望|させ|しま|用)|お(?:婿|嫁)さん募集/,
+const JAPANESE_OFFERS = [
+  /(?<!自動|移動)販売(?!機|員|職)|売ります|お売り|売却|売りたい|売って(?:い)?ます|生体価格|[子仔]犬[^。!?]{0,12}?\d[\d,]*万?円/,
+  /里親(?:さん|様|さま)?を?(?:募集|探|さが|希望|になって)|(?:新しい(?:家族|飼い主)|飼い主)(?:さん|様)?を?(?:募集|探して|さがして)|里子に出/,
+  /譲ります|お譲り|ゆずります|おゆずり|譲りたい|譲渡(?!会で|され|して(?:もら|いただ))|(?:もらって|引き取って)(?:ください|くれる|くださる)/,
+  /交配|種付け|種(?:オス|牡|雄)|繁殖(?!犬|引退)|お(?:婿|嫁|むこ|よめ)さん?を?(?:募集|探し)/,
 ];
 
-/**
- * The first wording that offers a dog for sale, adoption or stud, or null. It only prompts a warning, so it
- * leaves a dog's own history ("adopted from a shelter") alone.
- */
+/** How owners tell a dog's own story. These words are set aside before the search. */
+const HISTORY = [
+  /\b(?:since|after|before|at) (?:his |her |their |the )?adoption\b/g,
+  /\b(?:from|at|through|via) (?:an? |the )?(?:\w+ )?(?:adoption|re-?homing|breeding) (?:cent(?:re|er)|event|farm|kennel|charity)\b/g,
+  /\b(?:ex|former|retired)[ -](?:breeding|stud)\b/g,
+  /\b(?:was|were) (?:used for breeding|(?:put )?up for adoption)\b/g,
+  /\b(?:not|no|never) (?:for |interested in )?(?:sales?|breeding|mating|adoption|stud)\b/g,
+  /里親募集(?:サイト)?で|繁殖場/g,
+];
+
+/** The first wording that offers a dog for sale, adoption or stud, or null. It only prompts a warning. */
 export function findCommercialTerm(text: string): string | null {
-  const folded = text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
-  for (const term of [...ENGLISH_TERMS, ...JAPANESE_TERMS]) {
-    const match = term.exec(folded);
+  const folded = text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .toLowerCase()
+    .replace(/[\s_]+/g, ' ');
+  const present = HISTORY.reduce((rest, story) => rest.replace(story, '.'), folded);
+  for (const offer of [...ENGLISH_OFFERS, ...JAPANESE_OFFERS]) {
+    const match = offer.exec(present);
     if (match) return match[0];
   }
   return null;
