@@ -6,6 +6,7 @@ import { useAccountQuery } from '@/hooks/use-account';
 import { useTokenRenewal } from '@/hooks/use-token-renewal';
 import { createQueryClient, openAccountCache } from '@/lib/cache/account-cache';
 import { useSession } from '@/stores/session';
+import { EmbeddedConsole } from './moderation/embedded-console';
 import { RootNavigator } from './navigation/RootNavigator';
 
 function Guest(): ReactElement {
@@ -37,5 +38,6 @@ function Member({ accountId }: { accountId: string }): ReactElement {
 /** Each account gets a query cache and a navigator of its own, so nothing of one can show in another. */
 export function SessionGate(): ReactElement {
   const accountId = useSession((session) => session.accountId);
+  if (EmbeddedConsole) return <EmbeddedConsole />;
   return accountId ? <Member key={accountId} accountId={accountId} /> : <Guest />;
 }

@@ -26,6 +26,12 @@ export function beginSession({ token, user }: SignedIn): void {
   useSession.setState({ token, accountId: user.id, ending: null });
 }
 
+/** For the console's page in a phone's web view, which must store nothing of the sign-in that it is lent. */
+export function borrowToken(token: string): void {
+  useSession.persist.setOptions({ partialize: () => ({ token: null, accountId: null }) });
+  useSession.setState({ token });
+}
+
 export function endSession(ending: Ending): void {
   useSession.setState({ token: null, accountId: null, ending });
 }

@@ -1,3 +1,10 @@
-export function ModerationScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConsoleView } from '@/components/moderation/ConsoleView';
+import { useScreenTitle } from '@/hooks/use-screen-title';
+
+export function ModerationScreen(): ReactElement {
+  const { t } = useTranslation();
+  useScreenTitle(t('safety.moderation.title'));
+  return <ConsoleView />;
 }

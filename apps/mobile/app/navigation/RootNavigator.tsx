@@ -15,6 +15,7 @@ import { AboutScreen } from '@/app/settings/AboutScreen';
 import { BlockedScreen } from '@/app/settings/BlockedScreen';
 import { HomeAreaScreen } from '@/app/settings/HomeAreaScreen';
 import { AccountSettingsScreen } from '@/app/settings/AccountSettingsScreen';
+import { ConsoleShortcut } from '@/components/moderation/ConsoleShortcut';
 import type { StackRoutes } from '@/lib/navigation/routes';
 import { navigationThemes } from '@/theme/library-themes';
 import { usePalette, useScheme } from '@/theme/styles';
@@ -48,7 +49,13 @@ export function RootNavigator({ account }: { account: Account | null }): ReactEl
         }}
       >
         {!account && <Stack.Screen name="Welcome" component={WelcomeScreen} options={NO_HEADER} />}
-        {account?.onboarded === false && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+        {account?.onboarded === false && (
+          <Stack.Screen
+            name="Onboarding"
+            component={OnboardingScreen}
+            layout={({ children }) => <ConsoleShortcut>{children}</ConsoleShortcut>}
+          />
+        )}
         {account?.onboarded && (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} options={NO_HEADER} />

@@ -1,0 +1,1 @@
+export { Console as ConsoleView } from './Console';
