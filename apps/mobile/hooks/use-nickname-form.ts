@@ -7,7 +7,7 @@ import { useAccount, useChangeAccount } from './use-account';
 
 const formSchema = z.object({ nickname: nicknameSchema });
 
-interface NicknameForm {
+export interface NicknameForm {
   control: Control<z.infer<typeof formSchema>>;
   save: () => void;
   saving: boolean;

@@ -1,33 +1,34 @@
-import { TEXT_LIMITS } from '@buddy/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DeleteAccountSheet } from '@/components/settings/DeleteAccountSheet';
 import { Button } from '@/components/ui/Button';
-import { FailureCallout } from '@/components/ui/Callout';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
-import { FormTextField } from '@/components/ui/TextField';
 import { useNicknameForm } from '@/hooks/use-nickname-form';
+import { NicknameField } from './NicknameField';
 
 export function NicknameStep({ onSaved }: { onSaved: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { control, save, saving, failure } = useNicknameForm(onSaved);
+  const form = useNicknameForm(onSaved);
+  const [deleting, setDeleting] = useState(false);
   return (
-    <Page footer={<Button label={t('common.continue')} busy={saving} onPress={save} />}>
+    <Page footer={<Button label={t('common.continue')} busy={form.saving} onPress={form.save} />}>
       <Text role="heading" variant="title">
         {t('auth.nicknameTitle')}
       </Text>
-      <FormTextField
-        control={control}
-        name="nickname"
-        label={t('auth.nickname')}
-        hint={t('auth.nicknameHint')}
-        limit={TEXT_LIMITS.nickname}
-        autoFocus
-        autoCorrect={false}
-        returnKeyType="next"
-        onSubmitEditing={save}
+      <NicknameField form={form} />
+      {/* Settings is out of reach until there is a dog, and leaving must not depend on adding one. */}
+      <Button
+        compact
+        kind="plain"
+        label={t('settings.deletion.instead')}
+        onPress={() => setDeleting(true)}
+        style={styles.leave}
       />
-      <FailureCallout error={failure} />
+      {deleting && <DeleteAccountSheet onClose={() => setDeleting(false)} />}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ leave: { marginTop: 'auto' } });

@@ -1,0 +1,25 @@
+import { NOTICE_LIMITS } from '@buddy/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+
+const SUBJECTS = ['home', 'email', 'dogs', 'proofs', 'notices', 'chats', 'services', 'deletion'] as const;
+
+export function DataFacts(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {SUBJECTS.map((subject) => (
+        <Section key={subject} title={t(`settings.data.${subject}.title`)}>
+          <Card>
+            <Text variant="subhead">
+              {t(`settings.data.${subject}.text`, { days: NOTICE_LIMITS.keptDays })}
+            </Text>
+          </Card>
+        </Section>
+      ))}
+    </>
+  );
+}
