@@ -1,4 +1,5 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
+import { ssim } from 'ssim.js';
 
 const SAMPLE_EDGE = 48;
 
@@ -19,4 +20,17 @@ function sample(picture: Buffer | string): Promise<Buffer> {
 export async function difference(one: Buffer | string, other: Buffer | string): Promise<number> {
   const [first, second] = await Promise.all([sample(one), sample(other)]);
   return first.reduce((sum, value, index) => sum + Math.abs(value - (second[index] ?? 0)), 0) / first.length;
+}
+
+async function rgba(picture: Sharp): Promise<ImageData> {
+  const { data, info } = await picture.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  return { data: new Uint8ClampedArray(data), width: info.width, height: info.height, colorSpace: 'srgb' };
+}
+
+/** SSIM against a Lanczos resize. By default it would shrink both first, which hides what resizing did. */
+export async function similarity(jpeg: Buffer, original: Buffer | string): Promise<number> {
+  const result = await rgba(sharp(jpeg));
+  const lanczos = { fit: 'fill', kernel: 'lanczos3', fastShrinkOnLoad: false } as const;
+  const reference = await rgba(sharp(original).resize(result.width, result.height, lanczos));
+  return ssim(reference, result, { downsample: false }).mssim;
 }

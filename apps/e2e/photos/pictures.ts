@@ -46,7 +46,7 @@ export function cameraJpeg(picture: Sharp, quality = 100): Promise<Buffer> {
 
 /** 4000 × 3000, with enough grain to come to 12 MB as a `cameraJpeg`. */
 export function twelveMegabytePicture(): Promise<Sharp> {
-  return meadow(4000, 3000, 26);
+  return meadow(4000, 3000, 28);
 }
 
 /** As iPhones write it: a `cameraJpeg` with a restart marker after each row of blocks, which sharp cannot add. */

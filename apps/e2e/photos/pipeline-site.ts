@@ -15,7 +15,7 @@ export interface PipelineSite {
   close(): void;
 }
 
-interface SiteOptions extends Pick<BuildOptions, 'plugins' | 'alias' | 'define' | 'loader' | 'banner'> {
+interface SiteOptions extends Pick<BuildOptions, 'plugins' | 'alias' | 'define' | 'loader'> {
   /** The page's script, in place of the usual one. */
   page?: string;
   /** Scripts to serve as they are, by address. */

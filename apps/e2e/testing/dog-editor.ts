@@ -1,6 +1,8 @@
+import { dogsApi } from '@buddy/core';
 import type { Page } from '@playwright/test';
 import { cameraJpeg, meadow } from '../photos/pictures';
 import { button } from './fixtures';
+import type { Owner } from './owners';
 
 export interface ChosenFile {
   name: string;
@@ -35,4 +37,20 @@ export async function fillDogEditor(page: Page, { name }: { name: string }) {
   await pickFiles(page, [await smallPhoto()]);
   await fillDogBasics(page, name);
   await button(page, 'Save').click();
+}
+
+export async function savedDogs(owner: Owner) {
+  return (await owner.call(dogsApi.mine, { query: {} })).items;
+}
+
+/** The next call to this path reaches the server, but its reply never comes back. */
+export async function loseOneReply(page: Page, path: string) {
+  await page.route(
+    ({ pathname }) => pathname === path,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
 }

@@ -73,16 +73,20 @@ export function createPhotoTray(kind: PhotoKind, capacity: number, initial: Tray
     }
   }
 
-  function take({ uri, name }: PickedFile): void {
+  /** Fills one place from the queue. A file that is refused leaves its place to the next. */
+  async function takeFrom(queue: PickedFile[]): Promise<void> {
+    const picked = queue.shift();
+    if (!picked) return;
     const id = randomUUID();
     const signal = startJob(id);
     setPhotos([...current(), { id, stage: 'optimizing' }]);
-    optimizePhoto(uri, signal).then(
-      (file) => (signal.aborted ? discardFile(file.uri) : upload(id, file)),
-      ({ reason }: PhotoRefusal) => {
+    await optimizePhoto(picked.uri, signal).then(
+      (file) => (signal.aborted ? discardFile(file.uri) : void upload(id, file)),
+      async ({ reason }: PhotoRefusal) => {
         if (signal.aborted) return;
-        omit({ why: 'refused', name, reason });
+        omit({ why: 'refused', name: picked.name, reason });
         removeWhere((photo) => photo.id === id);
+        await takeFrom(queue);
       },
     );
   }
@@ -114,12 +118,13 @@ export function createPhotoTray(kind: PhotoKind, capacity: number, initial: Tray
       const closingsBefore = closings;
       const picked = await pickPhotos(source, capacity - current().length).catch(() => 'failed' as const);
       store.setState({ omissions: [] });
-      if (typeof picked === 'string')
+      if (typeof picked === 'string') {
         return omit({ why: picked === 'denied' ? 'cameraDenied' : 'pickerFailed' });
+      }
 
       const room = closings === closingsBefore ? capacity - current().length : 0;
-      picked.slice(0, room).forEach(take);
-      const surplus = picked.slice(room);
+      const surplus = [...picked];
+      await Promise.all(Array.from({ length: room }, () => takeFrom(surplus)));
       for (const { uri } of surplus) discardFile(uri);
       if (surplus.length > 0) omit({ why: 'tooMany', names: surplus.map(({ name }) => name) });
     },

@@ -53,6 +53,8 @@ export async function decodeScaledJpeg(bytes: Bytes, stored: Size, eighths: numb
   return {
     size: uprightSize(stored, orientation),
     paint(context, target) {
+      // Less than a halving is left to do, so mipmaps would only cost time and sharpness.
+      context.imageSmoothingQuality = 'low';
       context.scale(target.width, target.height);
       context.transform(...orientation);
       context.drawImage(image, 0, 0, 1, 1);
