@@ -156,7 +156,7 @@ test('a proof is handed in, judged and replaced, and a moderator’s notes are s
   const verdicts = { proofStatus: 'rejected', proofNote: 'No date', hidden: true, hiddenNote: 'An advert' };
   await server.context.db.update(dogs).set(verdicts).where(eq(dogs.id, owner.dog.id));
   await page.reload();
-  await expect(shown(page, /^Moderator’s note/)).toHaveText([/An advert/, /No date/]);
+  await expect(shown(page, /^Moderator’s note/)).toHaveText([/No date/, /An advert/]);
   await button(page, 'Edit Mochi, Proof rejected').click();
   await pickFiles(page, [await smallPhoto()], 'Replace proof');
   await button(page, 'Save').click();

@@ -60,3 +60,9 @@ export const aDogProfile = (number, changes = {}) => {
     ...changes,
   };
 };
+
+export const anOwnDog = (number, changes = {}) => {
+  const { distanceKm, verified, verifiedAt, owner, otherDogs, standing, ...facts } = aDogProfile(number);
+  const moderation = { proofStatus: 'none', proof: null, proofNote: '', hidden: false, hiddenNote: '' };
+  return { ...facts, ...moderation, ownerId: anAccount().id, createdAt: TIME, ...changes };
+};

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Callout } from '@/components/ui/Callout';
 import { DogAvatar } from '@/components/ui/DogAvatar';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -31,6 +32,7 @@ export function MyDogRow({ dog }: { dog: OwnDog }): ReactElement {
             <Text variant="headline">{name}</Text>
             <ProofPill status={proofStatus} />
           </View>
+          <Icon name="create-outline" size={22} tone="accent" />
         </Touchable>
         <IconButton
           icon="eye-outline"
@@ -38,10 +40,10 @@ export function MyDogRow({ dog }: { dog: OwnDog }): ReactElement {
           onPress={() => navigate('DogDetail', { dogId })}
         />
       </View>
-      {dog.hidden && <HiddenCallout dog={dog} />}
       {proofStatus === 'rejected' && proofNote !== '' && (
-        <Callout tone="caution" text={t('editor.moderatorNote', { note: proofNote })} />
+        <Callout tone="caution" text={t('editor.proof.note', { note: proofNote })} />
       )}
+      {dog.hidden && <HiddenCallout dog={dog} />}
     </View>
   );
 }

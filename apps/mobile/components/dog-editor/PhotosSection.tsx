@@ -1,6 +1,6 @@
 import { DOG_LIMITS } from '@buddy/core';
 import { Fragment, type ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -16,19 +16,10 @@ import { Text } from '@/components/ui/Text';
 import type { DogControl } from '@/hooks/use-dog-draft';
 import type { PhotoTray } from '@/stores/photo-tray';
 import { space } from '@/theme/tokens';
+import { CardText } from './CardText';
 import { Reveal } from './Reveal';
 
 const LIMIT = { limit: DOG_LIMITS.photos };
-
-function CardText({ control }: { control: DogControl }): ReactElement {
-  const { t } = useTranslation();
-  const name = useWatch({ control, name: 'name' }).trim();
-  return (
-    <Text variant="headline" tone={name ? 'text' : 'secondary'} numberOfLines={2}>
-      {name || t('editor.photos.unnamed')}
-    </Text>
-  );
-}
 
 function Invitation(): ReactElement {
   const { t } = useTranslation();

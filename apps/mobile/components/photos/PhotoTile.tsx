@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { CARD_PHOTO_SIZE } from '@/components/nearby/NearbyCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +12,6 @@ import { space } from '@/theme/tokens';
 import { TrayStatus } from './TrayStatus';
 import { TrayThumbnail } from './TrayThumbnail';
 
-const MAIN_SIZE = 104;
 const OTHER_SIZE = 72;
 
 interface Props {
@@ -35,7 +35,7 @@ export function PhotoTile({ tray, photo, index, isLast, cardText }: Props): Reac
       aria-label={t('editor.photos.numbered', named)}
       style={[styles.tile, cramped && styles.stacked]}
     >
-      <TrayThumbnail photo={photo} kind="profile" size={isMain ? MAIN_SIZE : OTHER_SIZE} />
+      <TrayThumbnail photo={photo} kind="profile" size={isMain ? CARD_PHOTO_SIZE : OTHER_SIZE} />
       <View style={[styles.body, !cramped && styles.beside]}>
         {isMain ? (
           <>

@@ -5,7 +5,7 @@ import { z } from 'zod';
 const profileSchema = dogInputSchema.omit({ photoKeys: true });
 
 /** A Japanese keyboard may give full-width digits. */
-const typedYearSchema = z
+export const typedYearSchema = z
   .string()
   .overwrite((typed) => typed.normalize('NFKC').trim())
   .regex(/^\d{4}$/, { error: () => t('editor.birthYearInvalid') })

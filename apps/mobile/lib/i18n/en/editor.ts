@@ -83,6 +83,7 @@ export const editor = {
       verified: 'A new proof, name or birth year has it checked again.',
       rejected: 'You can hand in a new one.',
     },
+    note: 'Moderator’s note on the proof: {{note}}',
     fresh: 'New proof',
     freshDetail: 'When you save, it is pending until a moderator has checked it.',
     add: 'Add proof',

@@ -13,10 +13,10 @@ export const editor: typeof english = {
     'サーバーに残っていない写真があります。ぼやけて見える写真を削除して、追加し直してください。',
   delete: '{{name}}を削除',
   deleteTitle: '{{name}}を削除しますか？',
-  deleteMessage: 'プロフィール、写真、おさんぽ予告が削除され、元に戻せません。チャットは残ります。',
+  deleteMessage: 'プロフィール、写真、おさんぽのお知らせが削除され、元に戻せません。チャットは残ります。',
   deleted: '{{name}}を削除しました',
   hidden:
-    'モデレーターが{{name}}を非表示にしました。プロフィールとおさんぽ予告は、ご近所さんに表示されません。',
+    'モデレーターが{{name}}を非表示にしました。プロフィールとおさんぽのお知らせは、ご近所さんに表示されません。',
   moderatorNote: 'モデレーターより：{{note}}',
 
   basics: '基本情報',
@@ -51,7 +51,7 @@ export const editor: typeof english = {
   photos: {
     title: '写真',
     hint: '家の外観や迷子札が写らないようにしましょう。写真は送信前に端末内で縮小され、位置情報も取り除かれます。',
-    invitation: 'ご近所さんに愛犬を紹介しましょう',
+    invitation: '愛犬の写真を選びましょう',
     room: '写真は1〜{{limit}}枚追加できます。',
     full: '写真は{{limit}}枚までです。入れ替えるには1枚削除してください。',
     required: '写真を1枚以上追加してください。',
@@ -88,6 +88,7 @@ export const editor: typeof english = {
       verified: '証明書、名前、生まれた年を変更すると、再確認になります。',
       rejected: '新しい証明書を提出できます。',
     },
+    note: '証明書について、モデレーターより：{{note}}',
     fresh: '新しい証明書',
     freshDetail: '保存すると、モデレーターが確認するまで「確認中」になります。',
     add: '証明書を追加',
@@ -125,7 +126,7 @@ export const editor: typeof english = {
 
   myDogs: {
     title: 'うちの子',
-    empty: '愛犬を登録すると、ご近所に表示され、おさんぽ予告やあいさつができるようになります。',
+    empty: '愛犬を登録すると、ご近所に表示され、おさんぽのお知らせやあいさつができるようになります。',
     full: '登録できるのは{{limit}}頭までです。',
     preview: '{{name}}のページをプレビュー',
   },
