@@ -10,7 +10,7 @@ import { buildIfStale } from './stale';
 
 const DIST = join(ROOT, 'dist');
 
-// Level 11 saves a further 7%, and takes twenty times as long.
+// The higher levels would add many seconds to a first start.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 async function compress(file: string): Promise<void> {
@@ -24,6 +24,7 @@ await buildIfStale('server.js', ['apps/api', 'packages/core'], async () => {
   await build({
     entryPoints: [join(ROOT, 'apps/api/src/cli.ts')],
     outfile: join(DIST, 'server.js'),
+    banner: { js: '#!/usr/bin/env node' },
     bundle: true,
     platform: 'node',
     format: 'esm',

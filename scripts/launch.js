@@ -3,11 +3,20 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { join, sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
+const [task, ...options] = process.argv.slice(2);
+
+// npm runs `prepare` to pack and to install from git, which need a build, and for an install in a checkout.
+const { INIT_CWD = root, npm_command } = process.env;
+if (task === 'prepare' && npm_command !== 'pack' && join(INIT_CWD, sep).startsWith(root)) process.exit(0);
+
 const stamp = `${root}node_modules/.installed-lockfile`;
-const lockfile = createHash('sha256').update(readFileSync(`${root}package-lock.json`)).digest('hex');
+const lockfile = createHash('sha256')
+  .update(readFileSync(`${root}package-lock.json`))
+  .digest('hex');
 const installed = existsSync(`${root}node_modules/tsx`);
 
 if (!installed || !existsSync(stamp) || readFileSync(stamp, 'utf8') !== lockfile) {
@@ -19,7 +28,6 @@ if (!installed || !existsSync(stamp) || readFileSync(stamp, 'utf8') !== lockfile
 }
 
 const { tsImport } = await import('tsx/esm/api');
-const [task, ...options] = process.argv.slice(2);
 await tsImport(task === 'test' ? './test.ts' : './build.ts', import.meta.url);
 
 if (task === 'serve' || task === 'demo') {

@@ -8,11 +8,17 @@ const NOT_SOURCE = /^(?:\..*|node_modules|dist|ios|android|testing|.*\.test\.tsx
 function sourceFiles(folder: string): string[] {
   return readdirSync(join(ROOT, folder), { withFileTypes: true })
     .filter(({ name }) => !NOT_SOURCE.test(name))
-    .flatMap((entry) => (entry.isDirectory() ? sourceFiles(join(folder, entry.name)) : join(folder, entry.name)));
+    .flatMap((entry) =>
+      entry.isDirectory() ? sourceFiles(join(folder, entry.name)) : join(folder, entry.name),
+    );
 }
 
 /** Builds `dist/<output>` unless it was last built from these very sources. */
-export async function buildIfStale(output: string, folders: string[], build: () => Promise<void>): Promise<void> {
+export async function buildIfStale(
+  output: string,
+  folders: string[],
+  build: () => Promise<void>,
+): Promise<void> {
   const hash = createHash('sha256');
   for (const file of ['package-lock.json', ...['scripts', ...folders].flatMap(sourceFiles)]) {
     hash.update(file).update(readFileSync(join(ROOT, file)));

@@ -70,13 +70,15 @@ test('photos can be swiped, and open full screen at the same one', async ({ addO
   );
   const body = dogInput(photos.map(({ objectKey }) => objectKey));
   await owner.call(dogsApi.update, { params: { id: owner.dog.id }, body });
-  const page = await openAs(await addOwner(), { at: `dogs/${owner.dog.id}` });
+  // A window wider than the photo, so that a drag turns the page whatever its speed.
+  const viewport = { width: 900, height: 844 };
+  const page = await openAs(await addOwner(), { at: `dogs/${owner.dog.id}`, viewport });
   const slide = (position) => button(page, `Photo ${position} of 3 of Mugi, open full screen`);
   await expect(slide(1)).toBeInViewport();
 
-  await page.mouse.move(350, 200);
+  await page.mouse.move(690, 200);
   await page.mouse.down();
-  await page.mouse.move(30, 200, { steps: 12 });
+  await page.mouse.move(90, 200, { steps: 12 });
   await page.mouse.up();
   await expect(slide(2)).toHaveAttribute('tabindex', '0');
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -15,9 +15,18 @@ interface Props extends TextProps {
 }
 
 const variants = StyleSheet.create(fonts);
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // Without this a browser will not break a long word that sits in a row.
+  text: { minWidth: 0 },
+  centered: { textAlign: 'center' },
+});
 
 export function Text({ variant = 'body', tone = 'text', centered, style, ...rest }: Props): ReactElement {
   const color = usePalette()[tone];
-  return <NativeText {...rest} style={[variants[variant], { color }, centered && styles.centered, style]} />;
+  return (
+    <NativeText
+      {...rest}
+      style={[styles.text, variants[variant], { color }, centered && styles.centered, style]}
+    />
+  );
 }
