@@ -20,7 +20,7 @@ const chat = alias(conversations, 'seen_chat');
 const notice = alias(notices, 'seen_notice');
 
 /** Written as a set, which PostgreSQL reads once for a whole list. */
-function neitherBlocks(viewerId: OwnerId, ownerId: OwnerId): SQL {
+export function neitherBlocks(viewerId: OwnerId, ownerId: OwnerId): SQL {
   return sql`(${ownerId} in (
     select ${block.blockedId} from ${blocks} ${block} where ${block.blockerId} = ${viewerId}
     union all
