@@ -41,6 +41,7 @@ console.log('Bundling for iOS and Android…');
 const bytecode = process.arch === 'arm64' ? '--no-bytecode' : '';
 run(`expo export --platform ios --platform android ${bytecode} --output-dir "${join(scratch, 'bundles')}"`, {
   cwd: MOBILE,
+  env: { LOG_EVENTS: join(scratch, 'export.log') },
   quiet: true,
 });
 console.log('The bundles build, and the permissions are as listed.');

@@ -5,7 +5,9 @@ import { DeleteAccountSheet } from '@/components/settings/DeleteAccountSheet';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useNicknameForm } from '@/hooks/use-nickname-form';
+import { sizes } from '@/theme/tokens';
 import { NicknameField } from './NicknameField';
 
 export function NicknameStep({ onSaved }: { onSaved: () => void }): ReactElement {
@@ -19,16 +21,17 @@ export function NicknameStep({ onSaved }: { onSaved: () => void }): ReactElement
       </Text>
       <NicknameField form={form} />
       {/* Settings is out of reach until there is a dog, and leaving must not depend on adding one. */}
-      <Button
-        compact
-        kind="plain"
-        label={t('settings.deletion.instead')}
-        onPress={() => setDeleting(true)}
-        style={styles.leave}
-      />
+      <Touchable onPress={() => setDeleting(true)} style={styles.leave}>
+        <Text variant="footnote" tone="secondary" style={styles.link}>
+          {t('settings.deletion.instead')}
+        </Text>
+      </Touchable>
       {deleting && <DeleteAccountSheet onClose={() => setDeleting(false)} />}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ leave: { marginTop: 'auto' } });
+const styles = StyleSheet.create({
+  leave: { minHeight: sizes.target, alignSelf: 'center', justifyContent: 'center', marginTop: 'auto' },
+  link: { textDecorationLine: 'underline' },
+});

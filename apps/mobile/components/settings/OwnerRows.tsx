@@ -23,7 +23,7 @@ export function OwnerRows(): ReactElement {
         <Row
           icon="home-outline"
           label={t('settings.homeArea')}
-          value={areaName ?? undefined}
+          detail={areaName ?? undefined}
           onPress={() => navigate('HomeArea')}
         />
         <Row icon="ban-outline" label={t('settings.blocked')} onPress={() => navigate('Blocked')} />

@@ -5,7 +5,7 @@ export const settings: typeof english = {
   signedInAs: '{{email}} でサインイン中',
   rename: 'ニックネームを変更',
   homeArea: 'ホームエリア',
-  blocked: 'ブロックした人',
+  blocked: 'ブロックした飼い主',
   alerts: {
     title: '通知',
     notifyRequests: '友だちリクエスト',
@@ -35,7 +35,7 @@ export const settings: typeof english = {
   deletion: {
     open: 'アカウントを削除',
     instead: '登録をやめてアカウントを削除',
-    title: 'アカウントを削除しますか？',
+    title: 'アカウントの削除',
     removed:
       'メールアドレス、ホームエリア、愛犬のプロフィール、写真、お知らせ、リクエスト、ブロックの設定がすぐに消去されます。元には戻せません。',
     messages: '送信済みのメッセージは、「退会したユーザー」からのものとして相手のチャットに残ります。',
