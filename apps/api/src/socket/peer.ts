@@ -1,10 +1,7 @@
-import type { ServerFrame } from '@buddy/core';
+import { SOCKET_CLOSE_CODES, type ServerFrame } from '@buddy/core';
 import type { WebSocket } from '@fastify/websocket';
 import type { Clock } from '../lib/clock';
 import type { SignedInViewer } from '../services/tokens';
-
-/** An app answers any close by connecting again, which tells it whether its token still holds. */
-const CLOSE_CODES = { signInEnded: 4401, catchUp: 1013 } as const;
 
 const MOST_UNSENT_BYTES = 1_000_000;
 
@@ -34,8 +31,8 @@ export class Peer {
     if (this.staysOpen()) this.socket.send(JSON.stringify(frame));
   }
 
-  close(why: keyof typeof CLOSE_CODES): void {
-    this.socket.close(CLOSE_CODES[why]);
+  close(why: keyof typeof SOCKET_CLOSE_CODES): void {
+    this.socket.close(SOCKET_CLOSE_CODES[why]);
   }
 
   /** Drops a socket that has not answered since the previous beat. */

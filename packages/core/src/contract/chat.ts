@@ -44,6 +44,9 @@ export type Conversation = z.infer<typeof conversationSchema>;
 
 export const SOCKET_PATH = '/ws';
 
+/** The app answers any close by connecting again, which tells it whether its token still holds. */
+export const SOCKET_CLOSE_CODES = { signInEnded: 4401, catchUp: 1013 } as const;
+
 const readFrameSchema = z.object({
   type: z.literal('read'),
   conversationId: idSchema,

@@ -1,0 +1,1 @@
+export const GROWING_INPUT = { multiline: true, rows: 1, style: { fieldSizing: 'content' } };
