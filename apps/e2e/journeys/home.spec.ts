@@ -1,14 +1,33 @@
 import { accountApi, geoApi, metresBetween, snapToGrid } from '@buddy/core';
 import { seriousViolations } from '../testing/accessibility';
+import { fillDogEditor } from '../testing/dog-editor';
 import { button, expect, pointAt, shown, test } from '../testing/fixtures';
 import { mapOn, pickHomeOnMap, pinOn, setHomeByFix } from '../testing/map';
 import { signUp } from '../testing/owners';
+import { chooseNickname, signInByEmail } from '../testing/sign-in';
 
 async function newcomer(url: string) {
   const owner = await signUp(url);
   await owner.call(accountApi.change, { body: { nickname: 'Mia' } });
   return owner;
 }
+
+test('acceptance 12: with location denied, Nearby works from a point on the map', async ({
+  addOwner,
+  openAs,
+}) => {
+  const [kyoto] = (await (await addOwner()).call(geoApi.places, { query: { q: 'Kyoto' } })).items;
+  await addOwner({ home: pointAt(1.2, 0, snapToGrid(kyoto)), dog: { name: 'Hachi' } });
+  const page = await openAs(null, { permissions: [] });
+  await signInByEmail(page, 'mia@example.com');
+  await chooseNickname(page, 'Mia');
+  await button(page, 'Use my location').click();
+  await expect(shown(page, 'Location isn’t allowed')).toBeVisible();
+  await pickHomeOnMap(page, 'Kyoto');
+  await fillDogEditor(page, { name: 'Kuro' });
+  await expect(button(page, /Hachi.*1\.2 km/)).toBeVisible();
+  await expect(page.getByText('Mugi')).toHaveCount(0);
+});
 
 test('a fix is snapped before it is sent or stored', async ({ server, openAs }) => {
   const page = await openAs(await newcomer(server.url));

@@ -1,7 +1,15 @@
+import { accountApi } from '@buddy/core';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useServerInfo } from './use-server-info';
+import { endpointQuery, KEEP_OFFLINE } from '@/lib/cache/queries';
 
 const LOAD_TIMEOUT_MS = 15_000;
+
+/** Undefined until the server has answered, or failed to. */
+export function useMapboxToken(): string | null | undefined {
+  const { data, isFetched } = useQuery({ ...endpointQuery(accountApi.serverInfo), ...KEEP_OFFLINE });
+  return data || isFetched ? (data?.mapboxToken ?? null) : undefined;
+}
 
 interface StreetMapState {
   /** Null while the approximate map stands in. */
@@ -13,8 +21,7 @@ interface StreetMapState {
   onError: (fatal: boolean) => void;
 }
 
-export function useStreetMap(): StreetMapState {
-  const token = useServerInfo()?.mapboxToken ?? null;
+export function useStreetMap(token: string | null): StreetMapState {
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const loading = token !== null && status === 'loading';
 

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/StateView';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/use-account';
-import { useStreetMap } from '@/hooks/use-street-map';
+import { useMapboxToken, useStreetMap } from '@/hooks/use-street-map';
 import { tick } from '@/lib/device/haptics';
 import { openingView, ZOOM, zoomedBy } from '@/lib/map/camera';
 import { STREET_STYLES, type SurfaceProps } from '@/lib/map/surface';
@@ -27,13 +27,12 @@ interface Props {
   near?: Point;
 }
 
-/** The app's one map: Mapbox's streets where the server has a token and they load, or else the approximate map. */
-export function PinMap({ pin, onPin, near }: Props): ReactElement {
+function OpenedMap({ pin, onPin, near, mapboxToken }: Props & { mapboxToken: string | null }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const scheme = useScheme();
   const { homePoint } = useAccount();
-  const { token, loading, retry, onLoaded, onError } = useStreetMap();
+  const { token, loading, retry, onLoaded, onError } = useStreetMap(mapboxToken);
   // With no streets to go by, a pin is placed by its bearing from home, so both should be in view.
   const [camera, setCamera] = useState(() => openingView(pin ?? near ?? homePoint, token ? null : homePoint));
   const [sought, setSought] = useState<Place>();
@@ -114,6 +113,12 @@ export function PinMap({ pin, onPin, near }: Props): ReactElement {
       )}
     </View>
   );
+}
+
+/** The app's one map: Mapbox's streets where the server has a token and they load, or else the approximate map. */
+export function PinMap(props: Props): ReactElement {
+  const mapboxToken = useMapboxToken();
+  return mapboxToken === undefined ? <Spinner /> : <OpenedMap {...props} mapboxToken={mapboxToken} />;
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -1,8 +1,22 @@
-import { Camera, MapView, PointAnnotation, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import {
+  Camera,
+  MapView,
+  PointAnnotation,
+  setAccessToken,
+  setTelemetryEnabled,
+  type MapState,
+} from '@rnmapbox/maps';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ZOOM } from '@/lib/map/camera';
-import { CAMERA_MOVE_MS, fromLngLat, toLngLat, type StreetMapProps } from '@/lib/map/surface';
+import {
+  CAMERA_MOVE_MS,
+  fromLngLat,
+  reportedCamera,
+  toLngLat,
+  wasReported,
+  type StreetMapProps,
+} from '@/lib/map/surface';
 import { PinShape } from './PinShape';
 
 const PIN_TIP = { x: 0.5, y: 1 };
@@ -11,7 +25,7 @@ export function StreetMap(props: StreetMapProps): ReactElement | null {
   const { token, styleUrl, camera, pin, onCamera, onTap, onPinDragged, onLoaded, onError } = props;
   const [authorised, setAuthorised] = useState(false);
   const lens = useRef<Camera>(null);
-  const shown = useRef(camera);
+  const [opening] = useState({ centerCoordinate: toLngLat(camera.centre), zoomLevel: camera.zoom });
   const giveUp = useEffectEvent(() => onError(true));
 
   useEffect(() => {
@@ -25,13 +39,16 @@ export function StreetMap(props: StreetMapProps): ReactElement | null {
   }, [token]);
 
   useEffect(() => {
-    if (camera === shown.current) return;
+    if (wasReported(camera)) return;
     lens.current?.setCamera({
       centerCoordinate: toLngLat(camera.centre),
       zoomLevel: camera.zoom,
       animationDuration: CAMERA_MOVE_MS,
     });
-  }, [camera]);
+  }, [camera, authorised]);
+
+  const report = ({ properties }: MapState): void =>
+    onCamera(reportedCamera(properties.center, properties.zoom));
 
   if (!authorised) return null;
   return (
@@ -47,16 +64,11 @@ export function StreetMap(props: StreetMapProps): ReactElement | null {
       onDidFinishLoadingMap={onLoaded}
       onMapLoadingError={() => onError(false)}
       onPress={({ geometry }) => onTap?.(fromLngLat(geometry.coordinates))}
-      onMapIdle={({ properties: { center, zoom } }) => {
-        shown.current = { centre: fromLngLat(center), zoom };
-        onCamera(shown.current);
-      }}
+      // The map is idle only once its tiles are in, which can be long after a pinch.
+      onCameraChanged={(state) => state.gestures.isGestureActive && report(state)}
+      onMapIdle={report}
     >
-      <Camera
-        ref={lens}
-        defaultSettings={{ centerCoordinate: toLngLat(camera.centre), zoomLevel: camera.zoom }}
-        maxZoomLevel={ZOOM.max}
-      />
+      <Camera ref={lens} defaultSettings={opening} maxZoomLevel={ZOOM.max} />
       {pin && (
         <PointAnnotation
           id="pin"

@@ -2,7 +2,14 @@ import 'mapbox-gl/dist/mapbox-gl.css';
 import type { Map as GlMap, Marker } from 'mapbox-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { ZOOM } from '@/lib/map/camera';
-import { CAMERA_MOVE_MS, fromLngLat, toLngLat, type StreetMapProps } from '@/lib/map/surface';
+import {
+  CAMERA_MOVE_MS,
+  fromLngLat,
+  reportedCamera,
+  toLngLat,
+  wasReported,
+  type StreetMapProps,
+} from '@/lib/map/surface';
 import { usePalette } from '@/theme/styles';
 
 const OPTIONS = {
@@ -17,13 +24,14 @@ export function StreetMap(props: StreetMapProps): ReactElement {
   const { token, styleUrl, camera, pin, onPinDragged } = props;
   const { accent } = usePalette();
   const container = useRef<HTMLDivElement>(null);
-  const shown = useRef(camera);
   const [opened, setOpened] = useState<{ map: GlMap; marker: Marker }>();
   const latest = useEffectEvent(() => props);
 
   useEffect(() => {
     let map: GlMap | undefined;
     let closed = false;
+    // Mapbox follows the window's size, but not its own box's.
+    const sizing = new ResizeObserver(() => map?.resize());
 
     async function open(): Promise<void> {
       const { default: gl } = await import('mapbox-gl');
@@ -31,6 +39,7 @@ export function StreetMap(props: StreetMapProps): ReactElement {
       const { centre, zoom } = latest().camera;
       const view = { container: container.current, center: toLngLat(centre), zoom };
       map = new gl.Map({ ...OPTIONS, ...view, accessToken: token, style: styleUrl });
+      sizing.observe(container.current);
       map.touchZoomRotate.disableRotation();
       map.keyboard.disableRotation();
       map.on('load', () => latest().onLoaded());
@@ -40,10 +49,9 @@ export function StreetMap(props: StreetMapProps): ReactElement {
         const onPin = marker.getElement().contains(originalEvent.target as Node);
         if (!onPin) latest().onTap?.(fromLngLat(lngLat.toArray()));
       });
-      map.on('moveend', ({ target }) => {
-        shown.current = { centre: fromLngLat(target.getCenter().toArray()), zoom: target.getZoom() };
-        latest().onCamera(shown.current);
-      });
+      map.on('moveend', ({ target }) =>
+        latest().onCamera(reportedCamera(target.getCenter().toArray(), target.getZoom())),
+      );
 
       const marker = new gl.Marker({ color: accent, scale: 1.2 });
       marker.getElement().setAttribute('role', 'img');
@@ -56,12 +64,13 @@ export function StreetMap(props: StreetMapProps): ReactElement {
     open().catch(() => latest().onError(true));
     return () => {
       closed = true;
+      sizing.disconnect();
       map?.remove();
     };
   }, [token, styleUrl, accent]);
 
   useEffect(() => {
-    if (camera === shown.current) return;
+    if (wasReported(camera)) return;
     opened?.map.easeTo({ center: toLngLat(camera.centre), zoom: camera.zoom, duration: CAMERA_MOVE_MS });
   }, [opened, camera]);
 

@@ -25,6 +25,19 @@ export const STREET_STYLES = {
   dark: 'mapbox://styles/mapbox/dark-v11',
 } as const;
 
+const reported = new WeakSet<Camera>();
+
+/** A camera that a street map took from its own view. It comes back as a prop, and must not move the map. */
+export function reportedCamera(centre: number[], zoom: number): Camera {
+  const camera = { centre: fromLngLat(centre), zoom };
+  reported.add(camera);
+  return camera;
+}
+
+export function wasReported(camera: Camera): boolean {
+  return reported.has(camera);
+}
+
 export const CAMERA_MOVE_MS = 250;
 
 export function toLngLat({ lat, lng }: Point): [number, number] {

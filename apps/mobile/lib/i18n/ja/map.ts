@@ -2,7 +2,7 @@ import type { map as english } from '../en/map';
 
 export const map: typeof english = {
   label: '地図',
-  search: '町を検索（ひらがな・ローマ字）',
+  search: '町の名前（かな・英字）',
   clearSearch: '検索をクリア',
   searching: '検索中…',
   noTowns: '見つかりませんでした。「しぶや」のように、ひらがなかローマ字で入力してください。',
