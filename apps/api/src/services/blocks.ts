@@ -7,7 +7,9 @@ import { lockOwners, requireActive } from './accounts';
 import { inTransaction, type Context, type Viewer } from './context';
 import { openPager } from './paging';
 
-async function announceToPair({ db }: Context, userIds: string[]): Promise<void> {
+/** Reaches the viewer's other devices. The other side gets no nudge, which would give the block away. */
+async function refreshViewer({ db }: Context, viewer: Viewer): Promise<void> {
+  const userIds = [viewer.id];
   await publish(db, { type: 'changed', topic: 'requests', userIds });
   await publish(db, { type: 'changed', topic: 'notices', userIds });
 }
@@ -27,7 +29,7 @@ export async function placeBlock(context: Context, viewer: Viewer, blockedId: st
     .values({ blockerId: viewer.id, blockedId, createdAt: context.clock.now() })
     .onConflictDoNothing()
     .returning();
-  if (added.length > 0) await announceToPair(context, [viewer.id, blockedId]);
+  if (added.length > 0) await refreshViewer(context, viewer);
   return blocked;
 }
 
@@ -43,7 +45,7 @@ export function unblockOwner(context: Context, viewer: Viewer, userId: string): 
       .delete(blocks)
       .where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, userId)))
       .returning();
-    if (lifted.length > 0) await announceToPair(context, [viewer.id, userId]);
+    if (lifted.length > 0) await refreshViewer(context, viewer);
   });
 }
 

@@ -56,7 +56,7 @@ async function upload() {
 
 async function newDog(_scene: Scene, me: TestOwner) {
   // A suspended owner cannot upload, and is refused before the key is looked at.
-  const { objectKey } = await me.upload(await makeJpeg()).catch(() => me.dog.photos[0]);
+  const { objectKey } = await me.upload(await makeJpeg()).catch(() => me.dog.photos[0]!);
   return { body: dogInput([objectKey]) };
 }
 
@@ -95,7 +95,7 @@ export const ACCESS_TABLE: Record<string, Row[]> = {
     [nearbyApi.summary, ANY_OWNER],
     [dogsApi.mine, ANY_OWNER],
     [dogsApi.profile, NOT_BLOCKED, ({ owner }) => at(owner.dog)],
-    [photosApi.download, NOT_BLOCKED, ({ owner }) => ({ params: { key: owner.dog.photos[0].objectKey } })],
+    [photosApi.download, NOT_BLOCKED, ({ owner }) => ({ params: { key: owner.dog.photos[0]!.objectKey } })],
     [photosApi.download, OWNER_AND_MODERATOR, ({ proofKey }) => ({ params: { key: proofKey } })],
     [
       photosApi.download,
@@ -107,7 +107,7 @@ export const ACCESS_TABLE: Record<string, Row[]> = {
     [
       dogsApi.update,
       OWNER_ONLY,
-      ({ owner }) => ({ ...at(owner.dog), body: dogInput([owner.dog.photos[0].objectKey]) }),
+      ({ owner }) => ({ ...at(owner.dog), body: dogInput([owner.dog.photos[0]!.objectKey]) }),
     ],
     [
       dogsApi.attachProof,
