@@ -1,19 +1,18 @@
 import type { Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type ProviderProps } from 'react-native-paper';
 import { palettes, type Scheme } from './tokens';
 
 const SYSTEM_FONT = 'System';
 
-function paperTheme(scheme: Scheme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+/** Not built on Paper's own themes: importing them bundles every component, and lets its purple through. */
+function paperTheme(scheme: Scheme): ProviderProps['theme'] {
   const { accent, accentSoft, onAccent, page, card, fill, text, secondary, ...rest } = palettes[scheme];
   return {
-    ...base,
+    dark: scheme === 'dark',
     fonts: configureFonts({
       config: { fontFamily: SYSTEM_FONT, letterSpacing: 0 },
     }),
     colors: {
-      ...base.colors,
       primary: accent,
       onPrimary: onAccent,
       primaryContainer: accentSoft,
@@ -33,6 +32,7 @@ function paperTheme(scheme: Scheme): MD3Theme {
       outline: rest.outline,
       outlineVariant: rest.separator,
       error: rest.danger,
+      onError: onAccent,
       backdrop: rest.backdrop,
       elevation: {
         level0: 'transparent',

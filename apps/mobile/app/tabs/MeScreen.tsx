@@ -2,11 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MyDogsSection } from '@/components/dog-editor/MyDogsSection';
-import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { TabFrame } from '@/components/ui/TabFrame';
-import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/use-account';
 
 export function MeScreen(): ReactElement {
@@ -16,12 +14,9 @@ export function MeScreen(): ReactElement {
   return (
     <TabFrame title={t('common.tabs.Me')}>
       <Page>
-        <Card style={{ gap: 0 }}>
-          <Text variant="title">{nickname}</Text>
-          <Text variant="subhead" tone="secondary">
-            {areaName ?? t('me.noArea')}
-          </Text>
-        </Card>
+        <RowGroup>
+          <Row icon="person-circle-outline" label={nickname ?? ''} detail={areaName ?? t('me.noArea')} />
+        </RowGroup>
         <MyDogsSection />
         <RowGroup>
           <Row icon="settings-outline" label={t('me.settings')} onPress={() => navigate('Settings')} />
