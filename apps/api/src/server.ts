@@ -32,6 +32,8 @@ export async function buildServer(context: Context, webFolder?: string): Promise
   app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
     log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) }, 'Answered');
   });
+  // Closing waits for every connection. Those that are busy now must not be kept alive once they have answered.
+  app.addHook('preClose', async () => void (app.server.keepAliveTimeout = 1));
   acceptEmptyJson(app);
   cutOffRefusedBodies(app);
 

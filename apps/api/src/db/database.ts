@@ -37,3 +37,13 @@ export function onlyRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The query gave no row.');
   return row;
 }
+
+/** For the busiest queries: Drizzle builds the SQL once, and a server plans it once for each connection. */
+export function preparedOnce<Query>(prepare: (db: Db) => Query): (db: Db) => Query {
+  const prepared = new WeakMap<Db, Query>();
+  return (db) => {
+    const query = prepared.get(db) ?? prepare(db);
+    prepared.set(db, query);
+    return query;
+  };
+}

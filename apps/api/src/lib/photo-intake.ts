@@ -1,7 +1,7 @@
 import { PHOTO_LIMITS } from '@buddy/core';
+import { withoutMetadata } from '@buddy/core/jpeg';
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
-import { withoutMetadata } from './jpeg-metadata';
 import { Refusal } from './refusal';
 
 const CARD_EDGE = 320;
@@ -90,7 +90,7 @@ export async function checkPhoto(upload: Buffer): Promise<CheckedPhoto> {
   // Without its EXIF a turned picture would lie on its side, and phones show CMYK in false colours.
   const showsAsItIs = (header.orientation ?? 1) === 1 && header.space !== 'cmyk';
   const [jpeg, card, thumbhash] = await Promise.all([
-    showsAsItIs ? stripped : redraw(picture()),
+    showsAsItIs ? Buffer.from(stripped) : redraw(picture()),
     cardOf(picture, width, height),
     thumbhashOf(picture()),
   ]);

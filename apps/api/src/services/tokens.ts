@@ -1,7 +1,7 @@
 import { SIGN_IN_LIMITS } from '@buddy/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
-import { onlyRow } from '../db/database';
+import { onlyRow, preparedOnce } from '../db/database';
 import { publish } from '../db/events';
 import { signIns, users } from '../db/schema';
 import { DAY_MS } from '../lib/clock';
@@ -50,17 +50,22 @@ export function signOut(context: Context, { signInId }: SignedInViewer): Promise
   });
 }
 
+const holderOfSignIn = preparedOnce((db) =>
+  db
+    .select({ id: users.id, email: users.email, status: users.status, homeCell: users.homeCell })
+    .from(signIns)
+    .innerJoin(users, eq(users.id, signIns.userId))
+    .where(eq(signIns.id, sql.placeholder('signInId')))
+    .prepare('holder_of_sign_in'),
+);
+
 /** Refuses with `unauthorized` or `suspended`. */
 export async function authenticate(context: Context, token: string): Promise<SignedInViewer> {
   const { payload } = await jwtVerify<{ sid: string; exp: number }>(token, context.keys.token, {
     algorithms: ['HS256'],
     currentDate: context.clock.now(),
   }).catch(() => Promise.reject(signInAgain()));
-  const [user] = await context.db
-    .select({ id: users.id, email: users.email, status: users.status, homeCell: users.homeCell })
-    .from(signIns)
-    .innerJoin(users, eq(users.id, signIns.userId))
-    .where(eq(signIns.id, payload.sid));
+  const [user] = await holderOfSignIn(context.db).execute({ signInId: payload.sid });
   return {
     ...toViewer(context, requireActive(user)),
     signInId: payload.sid,

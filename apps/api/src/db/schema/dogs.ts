@@ -30,7 +30,7 @@ export const walkPace = pgEnum('walk_pace', WALK_PACES);
 export const walkLength = pgEnum('walk_length', WALK_LENGTHS);
 export const proofStatus = pgEnum('proof_status', PROOF_STATUSES);
 
-/** Nearby's covering index is in a migration of its own, since Drizzle cannot declare INCLUDE. */
+/** Nearby's covering indexes are written by hand in the migrations, since Drizzle cannot declare INCLUDE. */
 export const dogs = pgTable(
   'dogs',
   {
@@ -80,3 +80,13 @@ export const dogs = pgTable(
 );
 
 export type DogRow = typeof dogs.$inferSelect;
+
+/** A row for each tag of each dog, kept by a trigger. It lets a tag filter skip the dogs that lack the tag. */
+export const dogTags = pgTable('dog_tags', {
+  tagHash: integer().notNull(),
+  cell: bigint({ mode: 'number' }).notNull(),
+  dogId: uuid().notNull(),
+  size: dogSize().notNull(),
+  walkPace: walkPace().notNull(),
+  walkLength: walkLength().notNull(),
+});

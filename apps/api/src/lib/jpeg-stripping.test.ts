@@ -1,8 +1,8 @@
+import { withoutMetadata } from '@buddy/core/jpeg';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { makeJpeg, noisyPicture } from '../testing/factories';
-import { withoutMetadata } from './jpeg-metadata';
 
 function segment(marker, text) {
   const header = Buffer.from([0xff, marker, 0, 0]);
@@ -12,7 +12,7 @@ function segment(marker, text) {
 
 test.each([false, true])('a clean file is unchanged, progressive: %s', async (progressive) => {
   const jpeg = await noisyPicture(200, 150).withIccProfile('p3').jpeg({ progressive }).toBuffer();
-  expect(withoutMetadata(jpeg).equals(jpeg)).toBe(true);
+  expect(jpeg.equals(withoutMetadata(jpeg))).toBe(true);
 });
 
 test('metadata goes wherever it is: before, between and after the scans', async () => {
@@ -30,7 +30,7 @@ test('metadata goes wherever it is: before, between and after the scans', async 
     Buffer.from('a motion photo’s video'),
   ]);
   expect((await sharp(laden).metadata()).width).toBe(64);
-  expect(withoutMetadata(laden).equals(clean)).toBe(true);
+  expect(clean.equals(withoutMetadata(laden))).toBe(true);
 });
 
 test('a file cut short anywhere is refused', async () => {
