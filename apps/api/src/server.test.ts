@@ -120,7 +120,7 @@ test('closing answers the call under way, and does not wait on its kept-alive co
   });
   const agent = new Agent({ keepAlive: true });
   const [response] = await once(
-    get(`${await closing.listen({ host: '127.0.0.1' })}/slow`, { agent }),
+    get(`${await closing.listen({ port: 0, host: '127.0.0.1' })}/slow`, { agent }),
     'response',
   );
   expect(await text(response)).toBe('done');

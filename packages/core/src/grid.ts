@@ -6,9 +6,6 @@ const ROWS = 100_076;
 const EQUATOR_COLUMNS = 200_152;
 const ROW_STRIDE = 2 ** 18;
 
-const RADIUS_RADIANS = NEARBY_LIMITS.radiusM / EARTH_RADIUS_M;
-const ROWS_IN_RADIUS = Math.ceil((RADIUS_RADIANS / Math.PI) * ROWS);
-
 export interface CellInRange {
   cell: number;
   metres: number;
@@ -49,24 +46,26 @@ export function metresBetweenCells(from: number, to: number): number {
   return metresBetween(cellCentre(from), cellCentre(to));
 }
 
-/** Every cell whose centre is within the Nearby radius of this one's, by distance and then by key. */
-export function cellsInRange(home: number): CellInRange[] {
+/** Every cell whose centre is within the radius of this one's, by distance and then by key. */
+export function cellsInRange(home: number, radiusM: number = NEARBY_LIMITS.radiusM): CellInRange[] {
+  const radians = radiusM / EARTH_RADIUS_M;
+  const rowsInRadius = Math.ceil((radians / Math.PI) * ROWS);
   const centre = cellCentre(home);
   const homeRow = Math.floor(home / ROW_STRIDE);
-  const reach = Math.sin(RADIUS_RADIANS) / Math.cos(centre.lat * RADIANS_PER_DEGREE);
+  const reach = Math.sin(radians) / Math.cos(centre.lat * RADIANS_PER_DEGREE);
   // A circle that holds a pole spans every longitude.
   const halfSpan = reach >= 1 ? 180 : Math.asin(reach) / RADIANS_PER_DEGREE;
-  const lastRow = Math.min(ROWS - 1, homeRow + ROWS_IN_RADIUS);
+  const lastRow = Math.min(ROWS - 1, homeRow + rowsInRadius);
 
   const found: CellInRange[] = [];
-  for (let row = Math.max(0, homeRow - ROWS_IN_RADIUS); row <= lastRow; row++) {
+  for (let row = Math.max(0, homeRow - rowsInRadius); row <= lastRow; row++) {
     const columns = columnsIn(row);
     const first = columnAt(centre.lng - halfSpan, columns);
     const last = Math.min(columnAt(centre.lng + halfSpan, columns), first + columns - 1);
     for (let column = first; column <= last; column++) {
       const cell = row * ROW_STRIDE + wrap(column, columns);
       const metres = metresBetween(centre, cellCentre(cell));
-      if (metres < NEARBY_LIMITS.radiusM) found.push({ cell, metres });
+      if (metres < radiusM) found.push({ cell, metres });
     }
   }
   return found.sort((a, b) => a.metres - b.metres || a.cell - b.cell);

@@ -25,12 +25,11 @@ export async function dumpTables({ db }: TestServer, except: string[] = []) {
   const tables = await db.execute<{ name: string }>(
     sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`,
   );
-  const lines = [];
-  for (const { name } of tables.rows.filter(({ name }) => !except.includes(name))) {
-    const { rows } = await db.execute(sql`select t::text as line from ${sql.identifier(name)} t order by 1`);
-    lines.push(...rows.map(({ line }) => `${name} ${line}`));
-  }
-  return lines.join('\n');
+  const selects = tables.rows
+    .filter(({ name }) => !except.includes(name))
+    .map(({ name }) => sql`select ${name}::text || ' ' || t::text as line from ${sql.identifier(name)} t`);
+  const { rows } = await db.execute(sql`${sql.join(selects, sql` union all `)} order by 1`);
+  return rows.map(({ line }) => line).join('\n');
 }
 
 export async function photoFiles({ context }: TestServer) {

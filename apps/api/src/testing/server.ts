@@ -57,7 +57,8 @@ export function useTestServer(env: Environment = {}, options: Partial<StartOptio
     running = await startServer({ mode: 'serve', env: settings, database, logTo, ...options });
     running.context.events.subscribe((event) => void events.push(event));
     if (!env.SMTP_URL) running.context.sendCode = async (mail) => void codes.push(mail);
-    await running.context.jobs.runDue();
+    // Jobs run only when a test asks.
+    await running.context.jobs.stop();
   });
 
   beforeEach(async () => {
