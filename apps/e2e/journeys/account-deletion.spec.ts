@@ -1,4 +1,5 @@
 import { accountApi } from '@buddy/core';
+import { befriend } from '../../api/src/testing/socket';
 import { seriousViolations } from '../testing/accessibility';
 import { button, expect, shown, test } from '../testing/fixtures';
 import { signUp } from '../testing/owners';
@@ -33,4 +34,17 @@ test('someone who never added a dog can delete their account too', async ({ serv
   await button(page, 'Delete my account').click();
   await expect(shown(page, 'Your account has been deleted.')).toBeVisible();
   expect((await newcomer.send(accountApi.read)).status).toBe(401);
+});
+
+test('an open chat closes, and loses its name, when the other owner leaves', async ({ addOwner, openAs }) => {
+  const [zelda, friend] = [await addOwner({ nickname: 'Zelda' }), await addOwner()];
+  const page = await openAs(friend, { at: `chats/${await befriend(zelda, friend)}` });
+  await expect(shown(page, 'Zelda').first()).toBeVisible();
+
+  await zelda.call(accountApi.remove);
+  await expect(shown(page, 'This chat is closed')).toBeVisible();
+  await expect(shown(page, 'Deleted user').first()).toBeVisible();
+  await expect(shown(page, 'Hi!').first()).toBeVisible();
+  await expect(shown(page, 'Zelda')).toHaveCount(0);
+  await expect(page.getByRole('textbox')).toHaveCount(0);
 });

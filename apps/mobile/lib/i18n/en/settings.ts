@@ -28,8 +28,7 @@ export const settings = {
   noAppForLink: 'No app on this device can open that link.',
   signOut: {
     title: 'Sign out?',
-    message:
-      'Your dogs and chats will be here when you come back. Messages that haven’t been sent yet are discarded.',
+    message: 'Your dogs and chats will be here when you come back. Unsent messages and drafts are discarded.',
   },
   deletion: {
     open: 'Delete account',

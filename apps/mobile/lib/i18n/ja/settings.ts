@@ -30,7 +30,7 @@ export const settings: typeof english = {
   noAppForLink: 'このリンクを開けるアプリがありません。',
   signOut: {
     title: 'サインアウトしますか？',
-    message: '愛犬のプロフィールやチャットはそのまま残ります。未送信のメッセージは破棄されます。',
+    message: '愛犬のプロフィールやチャットはそのまま残ります。未送信のメッセージと下書きは破棄されます。',
   },
   deletion: {
     open: 'アカウントを削除',
