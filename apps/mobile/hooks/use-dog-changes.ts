@@ -30,7 +30,7 @@ export function useSaveDog(): UseMutationResult<OwnDog, Error, DogSubmission> {
   });
 }
 
-export function useDeleteDog(): UseMutationResult<void, Error, string> {
+export function useDogRemoval(): UseMutationResult<void, Error, string> {
   const client = useQueryClient();
   return useMutation({
     async mutationFn(id) {

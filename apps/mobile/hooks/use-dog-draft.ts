@@ -7,7 +7,7 @@ import {
   dogFormSchema,
   startingValues,
   type DogFormResult,
-  type DogFormValues,
+  type DogEntries,
 } from '@/lib/dogs/dog-form';
 import { isUploaded } from '@/lib/photos/tray-photo';
 import { draftKey, dropDraft, keepDraft, openDraft } from '@/stores/dog-drafts';
@@ -15,7 +15,7 @@ import { createPhotoTray, type PhotoTray } from '@/stores/photo-tray';
 import { useAccount } from './use-account';
 import { useMyDogs } from './use-my-dogs';
 
-type DogForm = UseFormReturn<DogFormValues, unknown, DogFormResult>;
+type DogForm = UseFormReturn<DogEntries, unknown, DogFormResult>;
 export type DogControl = DogForm['control'];
 
 interface OpenDraft {
@@ -43,7 +43,7 @@ export function useDogDraft(dog: OwnDog | undefined): OpenDraft {
       saved: { values: startingValues(dog), photoIds: dog?.photos.map(({ objectKey }) => objectKey) ?? [] },
     };
   });
-  const form = useForm<DogFormValues, unknown, DogFormResult>({
+  const form = useForm<DogEntries, unknown, DogFormResult>({
     resolver: zodResolver(dogFormSchema),
     defaultValues: opening.values,
     mode: 'onTouched',

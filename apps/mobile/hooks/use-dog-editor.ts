@@ -8,7 +8,7 @@ import { writtenTexts, type DogFormResult } from '@/lib/dogs/dog-form';
 import { describeError } from '@/lib/i18n/describe-error';
 import { isUploaded } from '@/lib/photos/tray-photo';
 import type { PhotoTray } from '@/stores/photo-tray';
-import { useDeleteDog, useSaveDog } from './use-dog-changes';
+import { useDogRemoval, useSaveDog } from './use-dog-changes';
 import { useDogDraft, type DogControl } from './use-dog-draft';
 import { useLeaveGuard } from './use-leave-guard';
 
@@ -42,7 +42,7 @@ export function useDogEditor({ dog, onSaved, onDeleted }: DogEditorOptions): Dog
   const { form, photos, proofs, clientId, restored, hasChanges, drop } = useDogDraft(dog);
   const allowLeaving = useLeaveGuard(hasChanges, drop);
   const saving = useSaveDog();
-  const deleting = useDeleteDog();
+  const deleting = useDogRemoval();
   const [waiting, setWaiting] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
 

@@ -2,7 +2,7 @@ import type { OwnDog } from '@buddy/core';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { startingValues, type DogFormValues } from '@/lib/dogs/dog-form';
+import { startingValues, type DogEntries } from '@/lib/dogs/dog-form';
 import { discardLeftovers } from '@/lib/photos/local-files';
 import { alreadyOnDog, hasLapsed, type Omission, type UploadedPhoto } from '@/lib/photos/tray-photo';
 import { savedAs } from './saved';
@@ -11,7 +11,7 @@ import { onSessionEnd } from './session';
 export interface DogDraft {
   /** Makes a repeated save of a new dog return the first. */
   clientId: string;
-  values: Partial<DogFormValues>;
+  values: Partial<DogEntries>;
   photos: UploadedPhoto[];
   proofs: UploadedPhoto[];
   /** Which of the two had a photo that had not reached the server. */

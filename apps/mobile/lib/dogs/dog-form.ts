@@ -32,11 +32,11 @@ export const dogFormSchema = profileSchema
     error: () => t('common.invalid.tooMany', { count: DOG_LIMITS.tags }),
   });
 
-export type DogFormValues = z.input<typeof dogFormSchema>;
+export type DogEntries = z.input<typeof dogFormSchema>;
 export type DogFormResult = z.output<typeof dogFormSchema>;
 
 /** A new dog has no size or sex until they are chosen. */
-export function startingValues(dog?: OwnDog): Partial<DogFormValues> {
+export function startingValues(dog?: OwnDog): Partial<DogEntries> {
   return {
     photoCount: dog?.photos.length ?? 0,
     name: dog?.name ?? '',
