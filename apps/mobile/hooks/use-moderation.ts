@@ -22,17 +22,19 @@ export interface Decision {
   send: (note: string) => Promise<void>;
 }
 
-export function useReportQueue(handled: boolean): UseInfiniteQueryResult<QueuedReport[]> {
+export function useReportQueue(handled: boolean, enabled: boolean): UseInfiniteQueryResult<QueuedReport[]> {
   return useInfiniteQuery({
     ...endpointPages(moderationApi.reports, { query: { handled } }),
     ...KEEP_CURRENT,
+    enabled,
   });
 }
 
-export function useProofQueue(handled: boolean): UseInfiniteQueryResult<QueuedProof[]> {
+export function useProofQueue(handled: boolean, enabled: boolean): UseInfiniteQueryResult<QueuedProof[]> {
   return useInfiniteQuery({
     ...endpointPages(moderationApi.proofs, { query: { handled } }),
     ...KEEP_CURRENT,
+    enabled,
   });
 }
 

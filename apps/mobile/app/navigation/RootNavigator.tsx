@@ -19,7 +19,7 @@ import { ConsoleShortcut } from '@/components/moderation/ConsoleShortcut';
 import type { StackRoutes } from '@/lib/navigation/routes';
 import { navigationThemes } from '@/theme/library-themes';
 import { usePalette, useScheme } from '@/theme/styles';
-import { linking } from './linking';
+import { linking, linkingBeforeOnboarding } from './linking';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -32,7 +32,7 @@ export function RootNavigator({ account }: { account: Account | null }): ReactEl
   return (
     <NavigationContainer
       theme={navigationThemes[useScheme()]}
-      linking={linking}
+      linking={account?.onboarded === false ? linkingBeforeOnboarding : linking}
       documentTitle={{
         formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
       }}

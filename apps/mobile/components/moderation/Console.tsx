@@ -17,8 +17,8 @@ export function Console(): ReactElement {
   const [queue, setQueue] = useState<(typeof QUEUES)[number]>('reports');
   const [handled, setHandled] = useState(false);
   const [decision, setDecision] = useState<Decision | null>(null);
-  const reports = useReportQueue(handled);
-  const proofs = useProofQueue(handled);
+  const reports = useReportQueue(handled, queue === 'reports');
+  const proofs = useProofQueue(handled, queue === 'proofs');
 
   const empty = handled ? (
     <StateView icon="archive-outline" title={t('safety.moderation.empty.handled')} />

@@ -62,6 +62,7 @@ export function ReportCard({
       <Text role="heading" variant="title">
         {nameOf(target)}
       </Text>
+      <History actions={report.history} />
       <Labelled
         label={t('safety.moderation.byReporter', { time: timestamp(report.createdAt) })}
         text={nameOf(reporter)}
@@ -92,7 +93,6 @@ export function ReportCard({
           </Wrap>
         </View>
       ))}
-      <History actions={report.history} />
       <DecisionButtons decisions={decisionsOn(report, nameOf(target))} onPick={onPick} />
     </Card>
   );
