@@ -114,7 +114,7 @@ describe.each(Object.entries(MEASURES))('a %s', (_name, hide) => {
   });
 });
 
-test('a block refreshes only the blocker’s open apps, and a suspension those of friends', async () => {
+test('a block refreshes both sides’ open apps, and a suspension those of friends', async () => {
   const [hana, ken, mia] = [await addWalker('Hana'), await addWalker('Ken'), await addWalker('Mia')];
   await befriend(ken, mia);
   const refreshed = () =>
@@ -125,7 +125,7 @@ test('a block refreshes only the blocker’s open apps, and a suspension those o
   server.events.length = 0;
 
   await MEASURES.block(hana, ken);
-  await expect.poll(refreshed).toEqual([hana.id]);
+  await expect.poll(refreshed).toEqual([hana.id, ken.id]);
   await MEASURES.suspension(hana, ken);
   await expect.poll(refreshed).toContain(mia.id);
 });

@@ -7,9 +7,8 @@ import { lockOwners, requireActive } from './accounts';
 import { inTransaction, type Context, type Viewer } from './context';
 import { openPager } from './paging';
 
-/** Reaches the viewer's other devices. The other side gets no nudge, which would give the block away. */
-async function refreshViewer({ db }: Context, viewer: Viewer): Promise<void> {
-  const userIds = [viewer.id];
+/** Has both sides' open apps read again. The event does not say why. */
+async function refreshPair({ db }: Context, userIds: string[]): Promise<void> {
   await publish(db, { type: 'changed', topic: 'requests', userIds });
   await publish(db, { type: 'changed', topic: 'notices', userIds });
 }
@@ -29,7 +28,7 @@ export async function placeBlock(context: Context, viewer: Viewer, blockedId: st
     .values({ blockerId: viewer.id, blockedId, createdAt: context.clock.now() })
     .onConflictDoNothing()
     .returning();
-  if (added.length > 0) await refreshViewer(context, viewer);
+  if (added.length > 0) await refreshPair(context, [viewer.id, blockedId]);
   return blocked;
 }
 
@@ -45,7 +44,7 @@ export function unblockOwner(context: Context, viewer: Viewer, userId: string): 
       .delete(blocks)
       .where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, userId)))
       .returning();
-    if (lifted.length > 0) await refreshViewer(context, viewer);
+    if (lifted.length > 0) await refreshPair(context, [viewer.id, userId]);
   });
 }
 
