@@ -1,3 +1,4 @@
+import { clearInterval, setInterval } from 'node:timers';
 import { lte } from 'drizzle-orm';
 import { MINUTE_MS, type Clock } from '../lib/clock';
 import type { Log } from '../lib/log';

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers';
 import type { FastifyInstance } from 'fastify';
 
 const LINGER_MS = 1000;

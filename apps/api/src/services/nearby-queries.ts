@@ -1,4 +1,4 @@
-import { NEARBY_LIMITS, type NearbyDog } from '@buddy/core';
+import { NEARBY_LIMITS, type DogSize, type PhotoRef, type ProofStatus } from '@buddy/core';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { onlyRow, preparedOnce, type Db } from '../db/database';
 import { dogs, dogTags } from '../db/schema';
@@ -13,7 +13,17 @@ export type Search = Record<'viewerId' | 'cells' | 'afterId' | 'sizes' | 'paces'
 };
 
 /** `place` counts the search's cells from 1. */
-export type NearbyRow = Omit<NearbyDog, 'distanceKm'> & { place: number };
+export type NearbyRow = [
+  place: number,
+  id: string,
+  name: string,
+  photo: PhotoRef,
+  ownerId: string,
+  size: DogSize,
+  birthYear: number,
+  tags: string[],
+  proofStatus: ProofStatus,
+];
 
 const given = (name: keyof Search | 'rowLimit'): SQLWrapper => sql.placeholder(name);
 
@@ -48,14 +58,15 @@ function dogsInCell(columns: SQL, tagged: boolean): SQL {
 
 /**
  * Visits the cells nearest first, reading indexes only, and stops once it has enough dogs. So the work follows
- * the size of the page and not of the town.
+ * the size of the page and not of the town. A lateral join passes each cell's dogs on in their own order, so
+ * nothing is sorted.
  */
 function walk(columns: SQL, tagged: boolean, limit: SQLWrapper): SQL {
   return sql`(
     select ring.place, found.*
     from unnest(${given('cells')}::bigint[]) with ordinality ring(cell, place)
     cross join lateral (${dogsInCell(columns, tagged)} limit ${limit}) found
-    order by ring.place, found.id limit ${limit}
+    order by ring.place limit ${limit}
   ) nearest`;
 }
 
@@ -68,13 +79,12 @@ function withAndWithoutTags<Query>(
   return (db, { tagKeys }) => (tagKeys.length > 0 ? tagged(db) : plain(db));
 }
 
-const CARD = sql`id, name, main_photo as photo, owner_id as "ownerId", size, birth_year as "birthYear", tags,
-  proof_status = 'verified' as verified`;
+const CARD = sql`id, name, main_photo, owner_id, size, birth_year, tags, proof_status`;
 
-// One JSON value is quicker for the driver to read than 31 rows.
+// One JSON value of bare arrays is quicker to write and read than rows or objects.
 const cardsQuery = withAndWithoutTags((db, tagged) =>
   db
-    .select({ cards: sql<NearbyRow[] | null>`json_agg(nearest)` })
+    .select({ cards: sql<NearbyRow[] | null>`json_agg(json_build_array(place, ${CARD}))` })
     .from(walk(CARD, tagged, given('rowLimit')))
     .prepare(`nearby_cards_${tagged}`),
 );

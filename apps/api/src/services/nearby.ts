@@ -78,8 +78,21 @@ export async function listNearby(
   }
   return page(
     rows,
-    ({ place, id }) => [cellsPassed + place - 1, id],
-    ({ place, ...dog }) => ({ ...dog, distanceKm: publicDistanceKm(cells[place - 1]?.metres ?? 0) ?? 0 }),
+    ([place, id]) => [cellsPassed + place - 1, id],
+    ([place, id, name, photo, ownerId, size, birthYear, tags, proofStatus]) => {
+      const distanceKm = publicDistanceKm(cells[place - 1]?.metres ?? 0) ?? 0;
+      return {
+        id,
+        name,
+        photo,
+        ownerId,
+        size,
+        birthYear,
+        tags,
+        distanceKm,
+        verified: proofStatus === 'verified',
+      };
+    },
   );
 }
 
