@@ -1,4 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
 import { lte } from 'drizzle-orm';
 import { MINUTE_MS, type Clock } from '../lib/clock';
 import type { Log } from '../lib/log';
@@ -17,7 +16,7 @@ export interface Jobs {
 export function createJobs(db: Db, clock: Clock, log: Log): Jobs {
   const jobs = new Map<string, { periodMs: number; work: () => Promise<unknown> }>();
   let running = Promise.resolve();
-  let timer: NodeJS.Timeout | undefined;
+  let stopTimer: (() => void) | undefined;
 
   async function claim(name: string, periodMs: number): Promise<boolean> {
     const startedAt = clock.now();
@@ -49,10 +48,11 @@ export function createJobs(db: Db, clock: Clock, log: Log): Jobs {
     runDue,
     start() {
       void runDue();
-      timer = setInterval(runDue, MINUTE_MS).unref();
+      const timer = setInterval(runDue, MINUTE_MS);
+      stopTimer = () => clearInterval(timer);
     },
     stop() {
-      clearInterval(timer);
+      stopTimer?.();
       return running;
     },
   };

@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -27,7 +26,6 @@ async function migrateAlone(config: pg.ClientConfig): Promise<void> {
 /** Listens on a connection of its own, and opens a new one whenever that is lost. */
 function createListener(config: pg.ClientConfig, log: Log): Pick<Database, 'listen' | 'close'> {
   let client: pg.Client | undefined;
-  let retry: NodeJS.Timeout | undefined;
   let closed = false;
 
   const listen: Database['listen'] = async (channel, onPayload, onGap) => {
@@ -38,7 +36,7 @@ function createListener(config: pg.ClientConfig, log: Log): Pick<Database, 'list
     opened.once('end', () => {
       if (closed) return;
       // A failed attempt ends its connection too, which brings on the next.
-      retry = setTimeout(() => listen(channel, onPayload, onGap).then(onGap, () => {}), RECONNECT_MS);
+      setTimeout(() => closed || listen(channel, onPayload, onGap).then(onGap, () => {}), RECONNECT_MS);
     });
     try {
       await opened.connect();
@@ -53,7 +51,6 @@ function createListener(config: pg.ClientConfig, log: Log): Pick<Database, 'list
     listen,
     async close() {
       closed = true;
-      clearTimeout(retry);
       await client?.end();
     },
   };

@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers';
 import type { FastifyInstance } from 'fastify';
 
 const LINGER_MS = 1000;
@@ -20,6 +19,6 @@ export function cutOffRefusedBodies(app: FastifyInstance): void {
     if (raw.complete || reply.statusCode < 400) return;
     reply.removeHeader('connection');
     raw.unpipe().resume();
-    setTimeout(() => raw.complete || raw.socket.destroy(), LINGER_MS).unref();
+    setTimeout(() => raw.complete || raw.socket.destroy(), LINGER_MS);
   });
 }
