@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
+import { useCountryOutlines } from '@/hooks/use-places';
 import { scaleBar, toWorld, worldPixels, type Camera, type Size } from '@/lib/map/camera';
-import { countryOutlines } from '@/lib/map/countries';
 import { mapColors } from '@/theme/map-colors';
 import { useScheme } from '@/theme/styles';
 
@@ -21,6 +21,7 @@ function originOf({ camera, size }: Props): [number, number] {
 
 function Coasts({ camera, size }: Props): ReactElement {
   const colors = mapColors[useScheme()];
+  const outlines = useCountryOutlines();
   const scale = 2 ** camera.zoom;
   const [originX, y] = originOf({ camera, size });
   return (
@@ -28,7 +29,7 @@ function Coasts({ camera, size }: Props): ReactElement {
       <Rect {...size} fill={colors.water} />
       {[-1, 0, 1].map((turn) => {
         const x = originX + turn * worldPixels(camera.zoom);
-        const inView = countryOutlines().filter(
+        const inView = outlines.filter(
           ({ left, right, top, bottom }) =>
             x + right * scale > 0 &&
             x + left * scale < size.width &&

@@ -33,7 +33,8 @@ function outlineOf(ring: Position[]): Outline {
   };
 }
 
-function readOutlines(): Outline[] {
+/** Good to some tens of kilometres, so only for a map that is zoomed far out. */
+export function countryOutlines(): Outline[] {
   const topology = atlas as unknown as Topology<{ countries: GeometryCollection }>;
   return feature(topology, topology.objects.countries)
     .features.map(({ geometry }) => geometry as Polygon | MultiPolygon)
@@ -41,11 +42,4 @@ function readOutlines(): Outline[] {
     .map(([outerRing = []]) => outerRing)
     .filter((ring) => ring.some(([, lat = 0]) => lat > ANTARCTIC_LATITUDE))
     .map(outlineOf);
-}
-
-let outlines: Outline[] | undefined;
-
-/** Good to some tens of kilometres, so only for a map that is zoomed far out. */
-export function countryOutlines(): Outline[] {
-  return (outlines ??= readOutlines());
 }
