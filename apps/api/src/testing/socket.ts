@@ -8,7 +8,7 @@ type FrameOf<Type> = Extract<ServerFrame, { type: Type }>;
 
 /** A socket that has not signed in yet. Every frame that it receives is checked against the contract. */
 export async function openSocket(url: string) {
-  const socket = new WebSocket(new URL(SOCKET_PATH, url));
+  const socket = new WebSocket(new URL(SOCKET_PATH, url)).setMaxListeners(0);
   const frames: ServerFrame[] = [];
   const taken = new Set<ServerFrame>();
   socket.on('message', (data) => frames.push(serverFrameSchema.parse(JSON.parse(String(data)))));

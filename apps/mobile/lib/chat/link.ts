@@ -75,7 +75,11 @@ export class ChatLink {
     const socket = this.options.openSocket();
     this.socket = socket;
     this.expectAnswer();
-    socket.onopen = () => socket.send(JSON.stringify({ type: 'auth', token } satisfies AppFrame));
+    socket.onopen = () => {
+      // On Android, closing a socket that is still connecting does not stop it from opening.
+      if (socket !== this.socket) return socket.close();
+      socket.send(JSON.stringify({ type: 'auth', token } satisfies AppFrame));
+    };
     socket.onmessage = ({ data }) => {
       const frame = socket === this.socket && readFrame(data);
       if (frame) this.receive(frame, token);

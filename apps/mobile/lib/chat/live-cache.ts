@@ -16,12 +16,13 @@ import type { ChatLink } from './link';
 const GATHER_MS = 200;
 
 const READS_OF = {
-  requests: [accountApi.badges, requestsApi.list, chatApi.list, chatApi.read, dogsApi.profile],
+  // Not the open chat: vanishing at the moment of a block would announce it.
+  requests: [accountApi.badges, requestsApi.list, chatApi.list, dogsApi.profile],
   notices: [accountApi.badges, noticesApi.list, noticesApi.read],
   messages: [accountApi.badges, chatApi.list],
 } satisfies Record<string, Endpoint[]>;
 
-const EVERY_READ = [...new Set([...Object.values(READS_OF).flat(), chatApi.messages])];
+const EVERY_READ = [...new Set([...Object.values(READS_OF).flat(), chatApi.read, chatApi.messages])];
 
 async function readAgain(client: QueryClient, endpoints: Endpoint[]): Promise<void> {
   await Promise.all(
