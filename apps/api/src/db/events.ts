@@ -1,5 +1,5 @@
 import type { Point } from '@buddy/core';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Log } from '../lib/log';
 import type { Database, Db } from './database';
 
@@ -25,9 +25,14 @@ export interface Events {
   subscribe(subscriber: Subscriber): () => void;
 }
 
+/** Publishes from within a statement, for an event whose JSON only the database can put together. */
+export function notification(event: SQL | string): SQL {
+  return sql`pg_notify(${CHANNEL}, ${event}::text)`;
+}
+
 /** Delivered when `tx` commits, and not at all if it rolls back. */
 export async function publish(tx: Db, event: ServerEvent): Promise<void> {
-  await tx.execute(sql`select pg_notify(${CHANNEL}, ${JSON.stringify(event)})`);
+  await tx.execute(sql`select ${notification(JSON.stringify(event))}`);
 }
 
 export async function listenForEvents(database: Database, log: Log): Promise<Events> {

@@ -1,6 +1,5 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { conversations } from '../db/schema';
-import type { Viewer } from './context';
 import { ownerIsShown } from './visibility';
 
 const { userA, userB, dogA, dogB, unreadA, unreadB } = conversations;
@@ -14,7 +13,7 @@ interface ChatSides {
 }
 
 /** A `conversations` row as one of its members sees it. */
-export function sidesFor(viewer: Viewer): ChatSides {
+export function sidesFor(viewer: { id: string | SQLWrapper }): ChatSides {
   const isA = sql`${userA} = ${viewer.id}`;
   const otherOwner = sql<string | null>`(case when ${isA} then ${userB} else ${userA} end)`;
   return {
@@ -22,5 +21,13 @@ export function sidesFor(viewer: Viewer): ChatSides {
     otherDog: sql`(case when ${isA} then ${dogB} else ${dogA} end)`,
     unread: sql`(case when ${isA} then ${unreadA} else ${unreadB} end)`,
     isShown: sql`((${isA} or ${userB} = ${viewer.id}) and ${ownerIsShown(viewer.id, otherOwner)})`,
+  };
+}
+
+/** The assignments that change one member's unread count. */
+export function changeUnread(memberId: string | SQL, by: number): Record<'unreadA' | 'unreadB', SQL> {
+  return {
+    unreadA: sql`${unreadA} + case when ${userA} = ${memberId} then ${by} else 0 end`,
+    unreadB: sql`${unreadB} + case when ${userB} = ${memberId} then ${by} else 0 end`,
   };
 }

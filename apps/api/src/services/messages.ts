@@ -1,57 +1,16 @@
 import type { Message, Page, PageQuery } from '@buddy/core';
-import { and, desc, eq, gt, inArray, isNotNull, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
-import { onlyRow } from '../db/database';
+import { and, desc, eq, gt, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
 import { publish } from '../db/events';
 import { conversations, messages, type MessageRow } from '../db/schema';
-import { notFound, Refusal } from '../lib/refusal';
-import { lockViewer } from './accounts';
-import { sidesFor } from './chat-sides';
+import { notFound } from '../lib/refusal';
+import { changeUnread, sidesFor } from './chat-sides';
 import { inTransaction, type Context, type Viewer } from './context';
 import { openPager } from './paging';
 
-const { userA, userB, unreadA, unreadB, lastSeq } = conversations;
-
 export function toMessage(row: MessageRow): Message {
-  return { ...row, createdAt: row.createdAt.toISOString(), readAt: row.readAt?.toISOString() ?? null };
-}
-
-function changeUnread(memberId: string | SQL, by: number): Record<'unreadA' | 'unreadB', SQL> {
-  return {
-    unreadA: sql`${unreadA} + case when ${userA} = ${memberId} then ${by} else 0 end`,
-    unreadB: sql`${unreadB} + case when ${userB} = ${memberId} then ${by} else 0 end`,
-  };
-}
-
-/** A `clientId` that the viewer has used before gives the message that it stored then. */
-export function sendMessage(
-  context: Context,
-  viewer: Viewer,
-  { conversationId, clientId, body }: Pick<Message, 'conversationId' | 'clientId' | 'body'>,
-): Promise<Message> {
-  const { otherOwner, isShown } = sidesFor(viewer);
-  return inTransaction(context, async (context) => {
-    const { db, clock } = context;
-    await lockViewer(context, viewer);
-    const [earlier] = await db
-      .select()
-      .from(messages)
-      .where(and(eq(messages.senderId, viewer.id), eq(messages.clientId, clientId)));
-    if (earlier) return toMessage(earlier);
-
-    const createdAt = clock.now();
-    const [chat] = await db
-      .update(conversations)
-      .set({ lastSeq: sql`${lastSeq} + 1`, lastMessageAt: createdAt, ...changeUnread(otherOwner, 1) })
-      .where(and(eq(conversations.id, conversationId), isShown, isNotNull(otherOwner)))
-      .returning({ seq: lastSeq, recipientId: sql<string>`${otherOwner}` });
-    // One answer for every cause, so that nobody learns of a block.
-    if (!chat) throw new Refusal('chat_closed', 'This chat is closed to new messages.');
-
-    const values = { conversationId, seq: chat.seq, senderId: viewer.id, clientId, body, createdAt };
-    const stored = onlyRow(await db.insert(messages).values(values).returning());
-    await publish(db, { type: 'message', messageId: stored.id, userIds: [viewer.id, chat.recipientId] });
-    return toMessage(stored);
-  });
+  const { id, conversationId, seq, senderId, body, clientId } = row;
+  const times = { createdAt: row.createdAt.toISOString(), readAt: row.readAt?.toISOString() ?? null };
+  return { id, conversationId, seq, senderId, body, clientId, ...times };
 }
 
 /** Marks the other member's messages as read, up to a `seq` or all of them. */
@@ -63,7 +22,7 @@ export function markRead(
   const { otherOwner, isShown } = sidesFor(viewer);
   return inTransaction(context, async ({ db, clock }) => {
     const [chat] = await db
-      .select({ lastSeq, writerId: otherOwner })
+      .select({ lastSeq: conversations.lastSeq, writerId: otherOwner })
       .from(conversations)
       .where(and(eq(conversations.id, conversationId), isShown))
       .for('no key update');
