@@ -24,7 +24,7 @@ export async function startShakyServer(env: Environment): Promise<ShakyServer> {
 
   async function start(): Promise<void> {
     const started = spawn(process.execPath, ['--import', 'tsx', CLI, 'serve'], {
-      env,
+      env: { NODE_ENV: 'production', ...env },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     child = started;
