@@ -2,7 +2,7 @@ import { accountApi } from '@buddy/core';
 import { befriend } from '../../api/src/testing/socket';
 import { seriousViolations } from '../testing/accessibility';
 import { button, expect, shown, test } from '../testing/fixtures';
-import { signUp } from '../testing/owners';
+import { signInAfresh } from '../testing/owners';
 import { signInByEmail } from '../testing/sign-in';
 
 test('an account is deleted after a confirmation, and its email can start afresh', async ({
@@ -28,7 +28,7 @@ test('an account is deleted after a confirmation, and its email can start afresh
 });
 
 test('someone who never added a dog can delete their account too', async ({ server, openAs }) => {
-  const newcomer = await signUp(server.url);
+  const newcomer = await signInAfresh(server.url);
   const page = await openAs(newcomer);
   await button(page, 'Delete my account instead').click();
   await button(page, 'Delete my account').click();

@@ -3,11 +3,11 @@ import { seriousViolations } from '../testing/accessibility';
 import { fillDogEditor } from '../testing/dog-editor';
 import { button, expect, pointAt, shown, test } from '../testing/fixtures';
 import { mapOn, pickHomeOnMap, pinOn, setHomeByFix } from '../testing/map';
-import { signUp } from '../testing/owners';
+import { signInAfresh } from '../testing/owners';
 import { chooseNickname, signInByEmail } from '../testing/sign-in';
 
 async function newcomer(url: string) {
-  const owner = await signUp(url);
+  const owner = await signInAfresh(url);
   await owner.call(accountApi.change, { body: { nickname: 'Mia' } });
   return owner;
 }

@@ -4,7 +4,7 @@ import { handInProof, report } from '../../api/src/testing/moderation';
 import { befriend, connect } from '../../api/src/testing/socket';
 import { seriousViolations } from '../testing/accessibility';
 import { button, expect, MODERATOR_EMAIL, shown, test } from '../testing/fixtures';
-import { signUp } from '../testing/owners';
+import { signInAfresh } from '../testing/owners';
 
 const KEN = { nickname: 'Ken', dog: { name: 'Rex' } };
 const cards = (page: Page) => page.getByRole('article');
@@ -26,7 +26,7 @@ test('a moderator with no dog hides a reported one, its owner reads why, and it 
   const [hana, ken] = [await addOwner(), await addOwner(KEN)];
   await report(hana, ken, { reason: 'fake', detail: 'The older report' });
   await report(hana, ken, { reason: 'commercial', targetDogId: ken.dog.id });
-  const page = await openAs(await signUp(server.url, MODERATOR_EMAIL));
+  const page = await openAs(await signInAfresh(server.url, MODERATOR_EMAIL));
   await button(page, 'Open the moderator console').click();
 
   await expect(cards(page)).toHaveText([/^Sale, rehoming or breeding/, /^Fake profile/]);
@@ -73,7 +73,7 @@ test('a rejected proof shows its note, and only the proof on screen can be appro
 }) => {
   const ken = await addOwner(KEN);
   await handInProof(ken);
-  const page = await openAs(await signUp(server.url, MODERATOR_EMAIL), { at: 'moderation' });
+  const page = await openAs(await signInAfresh(server.url, MODERATOR_EMAIL), { at: 'moderation' });
   await page.getByRole('radio', { name: 'Proofs' }).click();
   await expect(proofImage(page)).toBeVisible();
   expect(await seriousViolations(page)).toEqual([]);
@@ -113,7 +113,7 @@ test('markup, quotes, emoji and right-to-left text stay text', async ({ server, 
   await (await connect(server.url, ken)).say(conversationId, texts.message);
   await report(hana, ken, { conversationId, detail: texts.detail });
 
-  const page = await openAs(await signUp(server.url, MODERATOR_EMAIL), { at: 'moderation' });
+  const page = await openAs(await signInAfresh(server.url, MODERATOR_EMAIL), { at: 'moderation' });
   for (const text of [nickname, ...Object.values(texts)]) await expect(cards(page)).toContainText(text);
   await expect(cards(page).locator('b, i, script, img[src="x"]')).toHaveCount(0);
   await expect(shown(page, texts.message)).toHaveCSS('direction', 'rtl');
@@ -138,7 +138,7 @@ test('in a web view, the page takes the token from its host and stores nothing o
   addOwner,
   openAs,
 }) => {
-  const moderator = await signUp(server.url, MODERATOR_EMAIL);
+  const moderator = await signInAfresh(server.url, MODERATOR_EMAIL);
   const objectKey = await handInProof(await addOwner(KEN));
   const signals: string[] = [];
   const addresses: string[] = [];

@@ -5,7 +5,7 @@ import { befriend, sayHello } from '../../api/src/testing/socket';
 import { postWalk } from '../../api/src/testing/walks';
 import { seriousViolations } from '../testing/accessibility';
 import { button, expect, MODERATOR_EMAIL, openTab, pointAt, shown, test } from '../testing/fixtures';
-import { signUp, type Owner } from '../testing/owners';
+import { signInAfresh, type Owner } from '../testing/owners';
 
 const KEN = { nickname: 'Ken', home: pointAt(1.2), dog: { name: 'Rex', firstMeetMemo: 'Ask about prices' } };
 
@@ -48,7 +48,7 @@ for (const [place, meet] of Object.entries(PLACES)) {
     await expect(shown(page, 'Rex')).toHaveCount(0);
     await openTab(page, 'Nearby');
     await expect(shown(page, 'No walk friends within 3 km yet')).toBeVisible();
-    expect(await queuedReports(await signUp(server.url, MODERATOR_EMAIL))).toMatchObject([
+    expect(await queuedReports(await signInAfresh(server.url, MODERATOR_EMAIL))).toMatchObject([
       { reason: 'harassment', detail: 'Would not stop', targetDogId: ken.dog.id, evidence },
     ]);
   });

@@ -11,7 +11,7 @@ export interface OwnerOptions {
 }
 
 /** Signs in to the stand-in, with nothing filled in yet. */
-export async function signUp(url: string, email = `${randomUUID()}@example.com`) {
+export async function signInAfresh(url: string, email = `${randomUUID()}@example.com`) {
   const stranger = createClient(url);
   await stranger.call(accountApi.sendCode, { body: { email } });
   const { token, user } = await stranger.call(accountApi.verifyCode, {
@@ -25,7 +25,7 @@ export async function onboard(
   url: string,
   { email, nickname = 'Hana', home = HOME, dog }: OwnerOptions = {},
 ) {
-  const owner = await signUp(url, email);
+  const owner = await signInAfresh(url, email);
   await owner.call(accountApi.change, { body: { nickname } });
   await owner.call(accountApi.setHome, { body: home });
   return { ...owner, nickname, dog: await addDogFor(owner, dog) };

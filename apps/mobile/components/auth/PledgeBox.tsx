@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FieldError } from '@/components/ui/FieldFrame';
+import { FieldProblem } from '@/components/ui/FieldFrame';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -33,7 +33,7 @@ export function PledgeBox({ accepted, missing, onChange }: Props): ReactElement 
           {t('auth.pledge')}
         </Text>
       </Touchable>
-      {missing && <FieldError>{t('auth.pledgeMissing')}</FieldError>}
+      {missing && <FieldProblem>{t('auth.pledgeMissing')}</FieldProblem>}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { FieldError } from '@/components/ui/FieldFrame';
+import { FieldProblem } from '@/components/ui/FieldFrame';
 import { Page } from '@/components/ui/Page';
 import { useDogEditor, type DogEditorOptions } from '@/hooks/use-dog-editor';
 import { space } from '@/theme/tokens';
@@ -31,7 +31,7 @@ export function DogEditorForm(props: DogEditorOptions): ReactElement {
   const message = submitCount > 0 && Object.keys(errors).length > 0 ? t('editor.checkFields') : problem;
   const footer = (
     <>
-      {message ? <FieldError>{message}</FieldError> : null}
+      {message ? <FieldProblem>{message}</FieldProblem> : null}
       <Button
         label={t(activity === 'waiting' ? 'editor.waiting' : 'common.save')}
         busy={activity === 'waiting' || activity === 'saving'}

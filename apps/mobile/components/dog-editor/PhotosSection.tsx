@@ -10,7 +10,7 @@ import { PickButtons } from '@/components/photos/PickButtons';
 import { TrayOmissions } from '@/components/photos/TrayOmissions';
 import { Card } from '@/components/ui/Card';
 import { DogAvatar } from '@/components/ui/DogAvatar';
-import { FieldError } from '@/components/ui/FieldFrame';
+import { FieldProblem } from '@/components/ui/FieldFrame';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { DogControl } from '@/hooks/use-dog-draft';
@@ -73,7 +73,7 @@ export function PhotosSection({ control, tray }: { control: DogControl; tray: Ph
                 {t('editor.photos.full', LIMIT)}
               </Text>
             )}
-            {error?.message ? <FieldError>{error.message}</FieldError> : null}
+            {error?.message ? <FieldProblem>{error.message}</FieldProblem> : null}
           </View>
         </Card>
       </Section>

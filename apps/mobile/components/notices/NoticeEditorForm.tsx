@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { MapPage } from '@/components/map/MapPage';
 import { PinMap } from '@/components/map/PinMap';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldFrame';
+import { FieldProblem } from '@/components/ui/FieldFrame';
 import { Page } from '@/components/ui/Page';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSaveNotice } from '@/hooks/use-notice-changes';
@@ -72,7 +72,7 @@ export function NoticeEditorForm({ dogs, notice, onSaved }: Props): ReactElement
   }
   const footer = (
     <>
-      {Object.keys(errors).length > 0 && <FieldError>{t('editor.checkFields')}</FieldError>}
+      {Object.keys(errors).length > 0 && <FieldProblem>{t('editor.checkFields')}</FieldProblem>}
       <Button label={t('walks.editor.review')} busy={save.isPending} onPress={() => void review()} />
     </>
   );

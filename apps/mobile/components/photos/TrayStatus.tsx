@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldFrame';
+import { FieldProblem } from '@/components/ui/FieldFrame';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { describeError } from '@/lib/i18n/describe-error';
@@ -43,7 +43,7 @@ export function TrayStatus({ photo, retryLabel, onRetry }: Props): ReactElement 
     case 'failed':
       return (
         <View style={styles.stack}>
-          <FieldError>{t('editor.photos.failed', { reason: describeError(photo.error) })}</FieldError>
+          <FieldProblem>{t('editor.photos.failed', { reason: describeError(photo.error) })}</FieldProblem>
           <Button
             compact
             kind="secondary"

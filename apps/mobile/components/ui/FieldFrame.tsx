@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/tokens';
 import { Text } from './Text';
 
-export function FieldError({ children }: { children: string }): ReactElement {
+export function FieldProblem({ children }: { children: string }): ReactElement {
   return (
     <Text role="alert" aria-live="polite" variant="footnote" tone="danger">
       {children}
@@ -31,7 +31,7 @@ export function FieldFrame({ label, hint, error, aside, children }: Props): Reac
         {aside}
       </View>
       {children}
-      {error ? <FieldError>{error}</FieldError> : null}
+      {error ? <FieldProblem>{error}</FieldProblem> : null}
       {hint ? (
         <Text variant="footnote" tone="secondary">
           {hint}
