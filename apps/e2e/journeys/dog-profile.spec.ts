@@ -78,7 +78,9 @@ test('photos can be swiped, and open full screen at the same one', async ({ addO
 
   await page.mouse.move(690, 200);
   await page.mouse.down();
-  await page.mouse.move(90, 200, { steps: 12 });
+  await page.mouse.move(10, 200, { steps: 20 });
+  // Easing back before letting go keeps the drag from counting as a fling to the photo after.
+  await page.mouse.move(70, 200, { steps: 30 });
   await page.mouse.up();
   await expect(slide(2)).toHaveAttribute('tabindex', '0');
   await expect(page.getByRole('dialog')).toBeHidden();

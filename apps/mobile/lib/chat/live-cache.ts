@@ -5,9 +5,11 @@ import {
   noticesApi,
   requestsApi,
   type Badges,
+  type Conversation,
   type Endpoint,
 } from '@buddy/core';
 import type { QueryClient } from '@tanstack/react-query';
+import { api } from '@/lib/api/client';
 import { keyOf } from '@/lib/cache/queries';
 import type { PushEvent } from '@/lib/push/push-service';
 import { addToHistory, markHistoryRead } from './history';
@@ -16,7 +18,6 @@ import type { ChatLink } from './link';
 const GATHER_MS = 200;
 
 const READS_OF = {
-  // Not the open chat: vanishing at the moment of a block would announce it.
   requests: [accountApi.badges, requestsApi.list, chatApi.list, dogsApi.profile],
   notices: [accountApi.badges, noticesApi.list, noticesApi.read],
   messages: [accountApi.badges, chatApi.list],
@@ -33,6 +34,18 @@ async function readAgain(client: QueryClient, endpoints: Endpoint[]): Promise<vo
       await client.invalidateQueries({ queryKey });
     }),
   );
+}
+
+/** Follows a deleted account, but not a refusal: vanishing at the moment of a block would announce it. */
+function updateOpenChats(client: QueryClient): void {
+  const open = client.getQueriesData<Conversation>({ queryKey: keyOf(chatApi.read), type: 'active' });
+  for (const [queryKey, chat] of open) {
+    if (!chat) continue;
+    api(chatApi.read, { params: { id: chat.id } }).then(
+      (fresh) => client.setQueryData(queryKey, fresh),
+      () => undefined,
+    );
+  }
 }
 
 export function readRequestsAgain(client: QueryClient): Promise<void> {
@@ -68,6 +81,7 @@ export function followLink(
       case 'ready':
         return void readAgain(client, EVERY_READ);
       case 'changed':
+        if (event.topic === 'requests') updateOpenChats(client);
         return void follow(event.topic);
       case 'read':
         markHistoryRead(client, event);
