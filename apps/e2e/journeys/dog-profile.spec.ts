@@ -92,6 +92,10 @@ test('photos can be swiped, and open full screen at the same one', async ({ addO
   await expect(button(page, 'Next photo')).toBeDisabled();
   await button(page, 'Close').click();
   await expect(slide(3)).toBeInViewport({ ratio: 0.9 });
+
+  await slide(3).press('Enter');
+  await expect(page.getByAltText('Photo 3 of 3 of Mugi').last()).toBeInViewport({ ratio: 0.9 });
+  await expect(page.getByRole('dialog')).toBeVisible();
 });
 
 test('an owner’s preview of their own dog has no hello and no menu', async ({ addOwner, openAs }) => {

@@ -1,9 +1,11 @@
 import type { PhotoRef } from '@buddy/core';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { StoredPhoto } from '@/components/ui/StoredPhoto';
+
+const SWIPE_FROM_PX = 10;
 
 export interface Album {
   name: string;
@@ -22,12 +24,19 @@ interface Props {
 export function PhotoPager({ album: { name, photos, index, onIndex }, size, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const carousel = useRef<CarouselRef>(null);
-  // A browser follows a drag with a click, which must not open the photo.
-  const dragged = useRef(false);
+  const mouseDownX = useRef<number | null>(null);
 
   useEffect(() => {
     if (carousel.current?.getCurrentIndex() !== index) carousel.current?.scrollTo({ index, animated: true });
   }, [index]);
+
+  // A swipe cancels a finger's press, but a mouse's drag still ends in a click.
+  function openUnlessDragged({ nativeEvent: { pageX } }: GestureResponderEvent): void {
+    const moved = Math.abs(pageX - (mouseDownX.current ?? pageX));
+    mouseDownX.current = null;
+    if (moved > SWIPE_FROM_PX) return;
+    onOpen?.();
+  }
 
   return (
     <Carousel
@@ -39,9 +48,10 @@ export function PhotoPager({ album: { name, photos, index, onIndex }, size, onOp
       scrollEnabled={photos.length > 1}
       style={size}
       onSnapToItem={onIndex}
-      onScrollStart={() => (dragged.current = true)}
       // Leaves vertical drags to the page.
-      onConfigurePanGesture={(pan) => pan.activeOffsetX([-10, 10]).failOffsetY([-20, 20])}
+      onConfigurePanGesture={(pan) =>
+        pan.activeOffsetX([-SWIPE_FROM_PX, SWIPE_FROM_PX]).failOffsetY([-20, 20])
+      }
       renderItem={({ item, index: slide }) => {
         const words = { name, position: slide + 1, total: photos.length };
         if (!onOpen) {
@@ -60,8 +70,10 @@ export function PhotoPager({ album: { name, photos, index, onIndex }, size, onOp
             role="button"
             aria-label={t('dog.openPhoto', words)}
             tabIndex={slide === index ? 0 : -1}
-            onPressIn={() => (dragged.current = false)}
-            onPress={() => !dragged.current && onOpen()}
+            onPointerDown={({ nativeEvent: { pointerType, pageX } }) =>
+              (mouseDownX.current = pointerType === 'mouse' ? pageX : null)
+            }
+            onPress={openUnlessDragged}
             style={styles.fill}
           >
             <StoredPhoto photo={item} variant="full" style={styles.fill} />
