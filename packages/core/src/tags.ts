@@ -1,5 +1,5 @@
 import { TEXT_LIMITS } from './limits';
-import { limitedText, tidyLine } from './text';
+import { limitedText, normalized, tidyLine } from './text';
 
 /** A tag as it is shown: what the owner typed, less any leading "#". */
 export function tidyTag(tag: string): string {
@@ -8,7 +8,7 @@ export function tidyTag(tag: string): string {
 
 /** Tags with the same key are the same tag, whatever their case or width. */
 export function tagKey(tag: string): string {
-  return tidyTag(tag.normalize('NFKC')).toLowerCase().replace(/\s+/g, ' ');
+  return tidyTag(normalized(tag, 'NFKC')).toLowerCase().replace(/\s+/g, ' ');
 }
 
 /** Keeps the first spelling of each tag. */

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
   distinctTags,
+  dogInputSchema,
   emailSchema,
   findCommercialTerm,
   nearbyApi,
@@ -24,6 +25,22 @@ describe('text', () => {
     expect(tidyText('🐕‍🦺\r\nمرحبا')).toBe('🐕‍🦺\nمرحبا');
   });
 
+  test('a name keeps its right-to-left text and inner spaces, but cannot reverse what follows it', () => {
+    expect(nicknameSchema.parse('\u202eשלום\u200f\u3000مرحبا\u2067')).toBe('שלום\u200f\u3000مرحبا');
+    expect(nicknameSchema.parse('Mia \u2028 B')).toBe('Mia B');
+  });
+
+  // Far more than a body can hold, so that work which grew with the square of the length would never end.
+  test.each([
+    ['spaces', `a${' '.repeat(1_000_000)}b`],
+    ['accents', `a${'\u0301'.repeat(500_000)}${'\u0323'.repeat(500_000)}`],
+  ])('a million %s are refused', (_what, text) => {
+    for (const schema of [nicknameSchema, emailSchema, signInCodeSchema]) {
+      expect(schema.safeParse(text).success).toBe(false);
+    }
+    expect(dogInputSchema.shape.tags.safeParse([text]).success).toBe(false);
+  });
+
   test('tidying is idempotent and leaves only what PostgreSQL can store', () => {
     const unit = fc.integer({ min: 0, max: 0xffff }).map((code) => String.fromCharCode(code));
     fc.assert(
@@ -37,7 +54,7 @@ describe('text', () => {
   });
 
   test('emails and codes are read as people type them', () => {
-    expect(emailSchema.parse(' Ｍia@Example.COM ')).toBe('mia@example.com');
+    expect(emailSchema.parse(' Ｍia@Example.COM\u200b ')).toBe('mia@example.com');
     expect(emailSchema.safeParse('mia@example.com\r\nBcc: x@example.com').success).toBe(false);
     expect(signInCodeSchema.parse('１２３ ４５６\n')).toBe('123456');
     expect(signInCodeSchema.safeParse('12345').success).toBe(false);

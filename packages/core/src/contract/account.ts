@@ -1,18 +1,18 @@
 import { z } from 'zod';
 import { SIGN_IN_LIMITS, TEXT_LIMITS } from '../limits';
-import { lineSchema } from '../text';
+import { lineSchema, normalized, tidyText } from '../text';
 import { idSchema, pointSchema, timeSchema } from './common';
 import type { Endpoints } from './endpoint';
 
 export const emailSchema = z
   .string()
-  .overwrite((email) => email.normalize('NFKC').trim().toLowerCase())
+  .overwrite((email) => normalized(tidyText(email), 'NFKC').toLowerCase())
   .max(254)
   .check(z.email());
 
 export const signInCodeSchema = z
   .string()
-  .overwrite((code) => code.normalize('NFKC').replace(/[\s-]/g, ''))
+  .overwrite((code) => normalized(tidyText(code), 'NFKC').replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_LIMITS.codeDigits}}$`));
 
 export const nicknameSchema = lineSchema(TEXT_LIMITS.nickname);
