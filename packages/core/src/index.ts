@@ -4,6 +4,7 @@ export * from './errors';
 export * from './grid';
 export * from './limits';
 export * from './notice-time';
+export * from './stack-frames';
 export * from './tags';
 export * from './text';
 export * from './contract/account';

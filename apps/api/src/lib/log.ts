@@ -1,3 +1,4 @@
+import { stackFrames } from '@buddy/core';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import type { Settings } from './settings';
 
@@ -11,14 +12,9 @@ export function causesOf(error: unknown): (Error & { code?: unknown })[] {
 /** Messages are left out: those of the database and the mail server quote what people wrote. */
 function describeError(error: unknown): object {
   const causes = causesOf(error);
-  const stack = causes[0]?.stack ?? '';
   return {
     causes: causes.map(({ constructor, code }) => [constructor.name, code].filter(Boolean).join(' ')),
-    stack: stack
-      .replace(causes[0]?.message ?? '', '')
-      .split('\n')
-      .filter((line) => line.startsWith('    at '))
-      .map((line) => line.trim()),
+    stack: causes[0] && stackFrames(causes[0]).map((line) => line.trim()),
   };
 }
 
