@@ -54,7 +54,12 @@ export const NOTICE_LIMITS = {
 
 export const REQUEST_LIMITS = { perDay: 20, daysAfterDecline: 14, daysAfterWithdrawal: 1 } as const;
 
-export const SOCKET_LIMITS = { frameBytes: 32_000, burstFrames: 200, framesPerSecond: 20 } as const;
+export const SOCKET_LIMITS = {
+  frameBytes: 32_000,
+  burstFrames: 200,
+  framesPerSecond: 20,
+  perAccount: 20,
+} as const;
 
 export const REPORT_LIMITS = { perDay: 20, copiedMessages: 30 } as const;
 

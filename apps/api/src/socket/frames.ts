@@ -53,7 +53,7 @@ export function answerFrames(context: Context, roster: Roster, peer: Peer): (tex
     const clientId = namedFrameSchema.safeParse(json).data?.clientId ?? null;
     peer.send({ type: 'refused', clientId, code, message });
     if (code === 'unauthorized' || code === 'suspended') peer.close('signInEnded');
-    else if (!peer.viewer) peer.close(status >= 500 ? 'catchUp' : 'signInEnded');
+    else if (!peer.viewer) peer.close(status >= 500 || code === 'too_often' ? 'catchUp' : 'signInEnded');
   }
 
   async function answer(json: unknown): Promise<void> {

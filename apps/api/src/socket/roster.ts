@@ -1,3 +1,5 @@
+import { SOCKET_LIMITS } from '@buddy/core';
+import { Refusal } from '../lib/refusal';
 import type { Context } from '../services/context';
 import { authenticate } from '../services/tokens';
 import type { Peer } from './peer';
@@ -7,15 +9,20 @@ export class Roster {
   private readonly byOwner = new Map<string, Set<Peer>>();
   private dismissals = 0;
 
-  /** Refuses as `authenticate` does. */
+  /** Refuses as `authenticate` does, and when the account has its fill of sockets. */
   async admit(context: Context, peer: Peer, token: string): Promise<void> {
     const dismissalsBefore = this.dismissals;
     const viewer = await authenticate(context, token);
     // A sign-in that ended meanwhile may have been this one, which was not yet listed.
     if (this.dismissals !== dismissalsBefore) return this.admit(context, peer, token);
     if (!peer.staysOpen()) return;
+    const peers = this.byOwner.get(viewer.id) ?? new Set<Peer>();
+    // Closing the oldest instead would have the owner's devices push each other out without end.
+    if (peers.size >= SOCKET_LIMITS.perAccount) {
+      throw new Refusal('too_often', `An account can have ${SOCKET_LIMITS.perAccount} sockets open at once.`);
+    }
     peer.viewer = viewer;
-    this.byOwner.set(viewer.id, (this.byOwner.get(viewer.id) ?? new Set<Peer>()).add(peer));
+    this.byOwner.set(viewer.id, peers.add(peer));
   }
 
   remove(peer: Peer): void {

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { accountApi, chatApi, SIGN_IN_LIMITS, SOCKET_CLOSE_CODES, SOCKET_LIMITS } from '@buddy/core';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import { publish } from '../db/events';
 import { conversations, messages, users } from '../db/schema';
@@ -104,6 +104,23 @@ test('an oversized frame closes only its own socket', async () => {
   });
   expect(await link.closed).toBe(1009);
   expect(await (await connect(server.url, hana)).say(id, 'Small')).toMatchObject({ message: { seq: 2 } });
+});
+
+test('an account has a limited number of sockets, and closing one makes room', async () => {
+  const { hana, ken, id, link } = await friends();
+  const signIns = Array.from({ length: SOCKET_LIMITS.perAccount + 2 }, async () => {
+    const other = await openSocket(server.url);
+    other.send({ type: 'auth', token: hana.token });
+    return (await other.next('ready', 'refused')).code ? [other.frames[0].code, await other.closed] : [];
+  });
+  expect((await Promise.all(signIns)).filter(({ length }) => length)).toEqual(
+    Array(3).fill(['too_often', SOCKET_CLOSE_CODES.catchUp]),
+  );
+  await (await connect(server.url, ken)).say(id, 'Still there?');
+  expect(await link.next('message.new')).toMatchObject({ message: { body: 'Still there?' } });
+
+  link.socket.close();
+  await vi.waitFor(() => connect(server.url, hana), { timeout: 30_000 });
 });
 
 test('a flood is refused until the socket slows down', async () => {
