@@ -1,5 +1,5 @@
 import { dogsApi, moderationApi, type ProofDecision } from '@buddy/core';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { dogInput } from '../testing/factories';
 import { handInProof } from '../testing/moderation';
 import { MODERATOR_EMAIL, useTestServer, type TestOwner } from '../testing/server';
@@ -76,4 +76,21 @@ test('approval applies only to the proof and the dog that were looked at', async
     code: 'proof_changed',
   });
   expect((await ken.call(dogsApi.mine)).items).toMatchObject([{ proofStatus: 'pending' }]);
+});
+
+test('a moderator checks their own dog only when there is no other moderator', async () => {
+  const { settings } = server.context;
+  const me = await server.addOwner({ email: MODERATOR_EMAIL });
+  const objectKey = await handInProof(me);
+
+  settings.MODERATOR_EMAILS = [MODERATOR_EMAIL, 'second@example.com'];
+  onTestFinished(() => void (settings.MODERATOR_EMAILS = [MODERATOR_EMAIL]));
+  await expect(judge(me, { action: 'approve', objectKey })).rejects.toMatchObject({ code: 'not_found' });
+  const second = await server.signIn('second@example.com');
+  expect((await second.call(moderationApi.proofs)).items).toHaveLength(1);
+
+  settings.MODERATOR_EMAILS = [MODERATOR_EMAIL];
+  expect((await proofs()).items).toHaveLength(1);
+  await judge(me, { action: 'approve', objectKey });
+  expect((await me.call(dogsApi.mine)).items).toMatchObject([{ proofStatus: 'verified' }]);
 });

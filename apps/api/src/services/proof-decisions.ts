@@ -1,10 +1,11 @@
 import type { ProofDecision } from '@buddy/core';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { dogs } from '../db/schema';
 import { notFound, Refusal } from '../lib/refusal';
 import { inTransaction, type Context, type Viewer } from './context';
 import { photosOfDogs } from './dog-photos';
 import { recordAction } from './moderation-history';
+import { mayCheckProof } from './own-proofs';
 
 export function decideProof(
   context: Context,
@@ -14,7 +15,11 @@ export function decideProof(
 ): Promise<void> {
   return inTransaction(context, async (context) => {
     const { db, clock } = context;
-    const [dog] = await db.select().from(dogs).where(eq(dogs.id, dogId)).for('no key update');
+    const [dog] = await db
+      .select()
+      .from(dogs)
+      .where(and(eq(dogs.id, dogId), mayCheckProof(context, moderator)))
+      .for('no key update');
     const proof = (await photosOfDogs(context, [dogId])).find(({ kind }) => kind === 'proof');
     if (!dog || !proof) throw notFound('proof');
 
