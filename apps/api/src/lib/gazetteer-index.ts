@@ -11,6 +11,8 @@ export interface GazetteerIndex {
   /** The id of the town whose spellings cover this offset. */
   townSpelledAt(offset: number): number;
   town(id: number): Place;
+  /** The folded name of a town's region, with a space before each word. */
+  regionSpelling(id: number): string;
   position(id: number): [lng: number, lat: number];
   /** Zero for a small place. */
   population(id: number): number;
@@ -19,19 +21,25 @@ export interface GazetteerIndex {
 const NOTABLE_POPULATION = 5000;
 const SAME_TOWN_DEGREES = 0.1;
 
-function regionNamer(): (town: TownRecord) => string {
+interface Region {
+  name: string;
+  spelling: string;
+}
+
+function regionFinder(): (town: TownRecord) => Region {
   const divisions = readDivisions();
   const countries = new Intl.DisplayNames('en', { type: 'region' });
-  const known = new Map<string, string>();
+  const known = new Map<string, Region>();
   return ({ country, admin1, admin2 }) => {
     const state = `${country}.${admin1}`;
     const county = `${state}.${admin2}`;
-    const region =
-      known.get(county) ??
-      [...new Set([divisions.get(county), divisions.get(state), countries.of(country)])]
-        .filter(Boolean)
-        .join(', ');
-    known.set(county, region);
+    let region = known.get(county);
+    if (!region) {
+      const parts = new Set([divisions.get(county), divisions.get(state), countries.of(country)]);
+      const name = [...parts].filter(Boolean).join(', ');
+      region = { name, spelling: ` ${foldName(name)}` };
+      known.set(county, region);
+    }
     return region;
   };
 }
@@ -42,9 +50,9 @@ function spell(name: string): string {
 }
 
 function build(): GazetteerIndex {
-  const regionOf = regionNamer();
+  const regionOf = regionFinder();
   const names: string[] = [];
-  const regions: string[] = [];
+  const regions: Region[] = [];
   const lats: number[] = [];
   const lngs: number[] = [];
   for (const town of readTowns()) {
@@ -76,9 +84,10 @@ function build(): GazetteerIndex {
     spellings,
     position,
     population: (id) => populations[id] ?? 0,
+    regionSpelling: (id) => regions[id]?.spelling ?? '',
     town: (id) => ({
       name: names[id] ?? '',
-      region: regions[id] ?? '',
+      region: regions[id]?.name ?? '',
       lat: lats[id] ?? 0,
       lng: lngs[id] ?? 0,
     }),
@@ -96,7 +105,7 @@ function build(): GazetteerIndex {
 
 let index: GazetteerIndex | undefined;
 
-/** Built on first use, so that the server starts without waiting for it. */
+/** The first call holds the thread for about a second, so the server makes it before it listens. */
 export function gazetteerIndex(): GazetteerIndex {
   return (index ??= build());
 }

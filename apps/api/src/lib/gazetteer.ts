@@ -23,12 +23,14 @@ function romanise(query: string): string {
     .replace(/[ぁ-ゖァ-ー]+/g, (kana) => toRomaji(kana).replace(/o[ou]/g, 'o').replace(/uu/g, 'u'));
 }
 
-function townsNamed(name: string): number[] {
-  const { spellings, townSpelledAt, population } = gazetteerIndex();
+function townsNamed(name: string, regionWords: string[]): number[] {
+  const { spellings, townSpelledAt, regionSpelling, population } = gazetteerIndex();
   const needle = ` ${name}`;
+  const regionNeedles = regionWords.map((word) => ` ${word}`);
   const scores = new Map<number, number>();
   for (let at = spellings.indexOf(needle); at >= 0; at = spellings.indexOf(needle, at + 1)) {
     const id = townSpelledAt(at);
+    if (!regionNeedles.every((word) => regionSpelling(id).includes(word))) continue;
     const fromStart =
       spellings[at + needle.length] === '|' ? MATCH_WEIGHT.wholeName : MATCH_WEIGHT.startOfName;
     const weight = spellings[at - 1] === '|' ? fromStart : MATCH_WEIGHT.laterWord;
@@ -43,15 +45,8 @@ export function placesNamed(query: string, limit: number): Place[] {
   const words = foldName(romanise(query)).split(' ').filter(Boolean);
 
   for (let cut = words.length; cut >= Math.max(1, words.length - MOST_REGION_WORDS); cut--) {
-    const regionWords = words.slice(cut);
-    const found: Place[] = [];
-    for (const id of townsNamed(words.slice(0, cut).join(' '))) {
-      const place = town(id);
-      const region = ` ${foldName(place.region)}`;
-      if (regionWords.every((word) => region.includes(` ${word}`))) found.push(place);
-      if (found.length === limit) break;
-    }
-    if (found.length > 0) return found;
+    const ids = townsNamed(words.slice(0, cut).join(' '), words.slice(cut));
+    if (ids.length > 0) return ids.slice(0, limit).map(town);
   }
   return [];
 }
