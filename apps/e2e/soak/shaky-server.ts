@@ -1,11 +1,7 @@
-import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 import type { Environment } from '../../api/src/lib/settings';
-
-const CLI = fileURLToPath(new URL('../../api/src/cli.ts', import.meta.url));
+import { spawnServer, type ServerProcess } from '../bench/server-process';
 
 export interface ShakyServer {
   url: string;
@@ -19,25 +15,16 @@ export interface ShakyServer {
 /** The real server in a process of its own, behind a relay whose address outlasts it. */
 export async function startShakyServer(env: Environment): Promise<ShakyServer> {
   const streams = new Set<Socket>();
-  let child: ChildProcess;
-  let port: number | undefined;
+  let running: ServerProcess | undefined;
 
   async function start(): Promise<void> {
-    const started = spawn(process.execPath, ['--import', 'tsx', CLI, 'serve'], {
-      env: { NODE_ENV: 'production', ...env },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    });
-    child = started;
-    for await (const line of createInterface(started.stdout)) {
-      port = Number(/running at http:\S+:(\d+)/.exec(line)?.[1]) || undefined;
-      if (port) return;
-    }
-    throw new Error('The server ended before it was ready.');
+    running = await spawnServer(env);
   }
 
   async function kill(): Promise<void> {
-    port = undefined;
-    if (child.kill('SIGKILL')) await once(child, 'exit');
+    const doomed = running;
+    running = undefined;
+    await doomed?.stop('SIGKILL');
   }
 
   function cut(): void {
@@ -53,8 +40,8 @@ export async function startShakyServer(env: Environment): Promise<ShakyServer> {
 
   await start();
   const relay = createServer((phone) => {
-    if (!port) return void phone.destroy();
-    const server = connect(port, '127.0.0.1');
+    if (!running) return void phone.destroy();
+    const server = connect(Number(new URL(running.url).port), '127.0.0.1');
     forward(phone, server);
     forward(server, phone);
   });
