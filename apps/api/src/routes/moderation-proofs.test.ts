@@ -86,6 +86,7 @@ test('a moderator checks their own dog only when there is no other moderator', a
   settings.MODERATOR_EMAILS = [MODERATOR_EMAIL, 'second@example.com'];
   onTestFinished(() => void (settings.MODERATOR_EMAILS = [MODERATOR_EMAIL]));
   await expect(judge(me, { action: 'approve', objectKey })).rejects.toMatchObject({ code: 'not_found' });
+  expect((await proofs()).items).toEqual([]);
   const second = await server.signIn('second@example.com');
   expect((await second.call(moderationApi.proofs)).items).toHaveLength(1);
 

@@ -5,6 +5,7 @@ import { dogs, moderationActions, photos, users } from '../db/schema';
 import type { Context, Viewer } from './context';
 import { DOG_REF } from './dog-ref';
 import { toRecordedAction } from './moderation-history';
+import { mayCheckProof } from './own-proofs';
 import { openPager } from './paging';
 import { toPhoto } from './photos';
 
@@ -33,6 +34,7 @@ export async function listWaitingProofs(
     .where(
       and(
         sql`${dogs.proofStatus} = 'pending'`,
+        mayCheckProof(context, viewer),
         after && sql`(${dogs.proofChangedAt}, ${dogs.id}) > ${after}`,
       ),
     )
