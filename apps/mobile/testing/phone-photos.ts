@@ -37,10 +37,10 @@ export function cachedFiles(folder = Paths.cache) {
 
 /**
  * Stands in for the native halves of expo-image and the manipulator, as their source reads. `upright` is the
- * size that a decoder finds, and like Apple's encoder this one adds EXIF.
+ * size that a decoder finds, `png` is the picture saved as one, and like Apple's encoder this one adds EXIF.
  */
-export function fakeCodecs({ upright = { width: 4000, height: 3000 }, bytesPerPixel = 0.2 } = {}) {
-  const codecs = { saves: [], openHandles: new Set(), decodes: [] };
+export function fakeCodecs({ upright = { width: 4000, height: 3000 }, bytesPerPixel = 0.2, png } = {}) {
+  const codecs = { saves: [], openHandles: new Set(), decodes: [], lastRead: null };
   function handle(parts) {
     const made = { ...parts, release: () => codecs.openHandles.delete(made) };
     codecs.openHandles.add(made);
@@ -50,6 +50,7 @@ export function fakeCodecs({ upright = { width: 4000, height: 3000 }, bytesPerPi
   function image({ width, height }) {
     async function saveAsync(options) {
       codecs.saves.push({ width, height, ...options });
+      if (options.format === 'png') return { uri: cacheFile('ImageManipulator', png) };
       const bytes = Math.round(width * height * bytesPerPixel * options.compress);
       return { uri: cacheFile('ImageManipulator', jpegOf({ width, height, bytes })) };
     }
@@ -62,8 +63,10 @@ export function fakeCodecs({ upright = { width: 4000, height: 3000 }, bytesPerPi
     return handle({ width: Math.round(upright.width * scale), height: Math.round(upright.height * scale) });
   });
   ImageManipulator.manipulate = jest.fn((source) => {
-    if (typeof source === 'string') codecs.decodes.push('whole');
-    else if (!codecs.openHandles.has(source)) throw new Error('The shared object was released');
+    if (typeof source === 'string') {
+      codecs.decodes.push('whole');
+      codecs.lastRead = Buffer.from(new File(source).bytesSync());
+    } else if (!codecs.openHandles.has(source)) throw new Error('The shared object was released');
     let size = typeof source === 'string' ? upright : source;
     const context = handle({
       resize(wanted) {

@@ -3,8 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 const OPTIMIZED_FOLDER = 'OptimizedPhotos';
-/** Ours, and those in which the picker and the manipulator leave their files. */
-const TEMPORARY_FOLDERS = [OPTIMIZED_FOLDER, 'ImagePicker', 'ImageManipulator'];
+/** Ours, and those in which the picker, the manipulator and an upload on iOS leave their files. */
+const TEMPORARY_FOLDERS = [OPTIMIZED_FOLDER, 'ImagePicker', 'ImageManipulator', 'uploads'];
 
 export function fileSize(uri: string): number {
   return new File(uri).size;

@@ -1,5 +1,7 @@
 import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { Platform } from 'react-native';
+import sharp from 'sharp';
 import { cachedFiles, fakeCodecs, jpegOf, pickedFile } from '@/testing/phone-photos';
 import { discardFile, discardLeftovers } from './local-files';
 import { optimizePhoto } from './optimize';
@@ -11,6 +13,8 @@ beforeEach(() => {
   discardLeftovers();
   Image.clearDiskCache.mockClear();
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 test('a large photo is decoded downsampled, saved at 0.8, and leaves nothing behind', async () => {
   const codecs = fakeCodecs();
@@ -49,6 +53,32 @@ test('a large GIF goes straight to the manipulator, which on Android takes no lo
   });
   expect(codecs.decodes).toEqual(['whole']);
   expect(codecs.openHandles.size).toBe(0);
+});
+
+test('so does a large AVIF, which Android loads as an animation even when it is still', async () => {
+  const upright = { width: 2000, height: 8 };
+  const codecs = fakeCodecs({ upright });
+  const avif = sharp({ create: { ...upright, channels: 3, background: 'red' } }).avif({ effort: 0 });
+  await optimize(await avif.toBuffer());
+  expect(codecs.decodes).toEqual(['whole']);
+});
+
+test('on Android a transparent picture is put on white before it is saved as a JPEG', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const upright = { width: 4, height: 2 };
+  const png = await sharp({ create: { ...upright, channels: 4, background: '#0000' } })
+    .png()
+    .toBuffer();
+  const codecs = fakeCodecs({ upright, png });
+  const photo = await optimize(png);
+
+  expect(codecs.saves.map(({ format }) => format)).toEqual(['png', 'jpeg']);
+  expect(new Set(await sharp(codecs.lastRead).raw().toBuffer())).toEqual(new Set([255]));
+  expect(cachedFiles()).toEqual([photo.uri]);
+  expect(codecs.openHandles.size).toBe(0);
+
+  await optimize(jpegOf(upright));
+  expect(codecs.saves.slice(2)).toMatchObject([{ format: 'jpeg' }]);
 });
 
 test('a busy picture is decoded once however often it is saved', async () => {
