@@ -1,6 +1,7 @@
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { createApi, guardRoutes } from './http/api';
+import { hangUpOnClose } from './http/closing';
 import { sendFailure } from './http/failures';
 import { serveOpenApi } from './http/openapi';
 import { acceptEmptyJson, cutOffRefusedBodies } from './http/request-bodies';
@@ -32,8 +33,7 @@ export async function buildServer(context: Context, webFolder?: string): Promise
   app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
     log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) }, 'Answered');
   });
-  // Closing waits for every connection. Those that are busy now must not be kept alive once they have answered.
-  app.addHook('preClose', async () => void (app.server.keepAliveTimeout = 1));
+  hangUpOnClose(app);
   acceptEmptyJson(app);
   cutOffRefusedBodies(app);
 
