@@ -7,6 +7,8 @@ import { DRIZZLE_OPTIONS, MIGRATIONS, type Database } from './database';
 
 const CONNECT_TIMEOUT_MS = 5000;
 const RECONNECT_MS = 500;
+// The system's default would leave a listener whose database has vanished deaf for two hours.
+const PROBE_AFTER_MS = 10_000;
 
 async function migrateAlone(config: pg.ClientConfig): Promise<void> {
   const client = new pg.Client(config);
@@ -57,7 +59,12 @@ function createListener(config: pg.ClientConfig, log: Log): Pick<Database, 'list
 }
 
 export async function openPostgres(url: string, log: Log): Promise<Database> {
-  const config = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
+  const config = {
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_AFTER_MS,
+  };
   await migrateAlone(config);
 
   const pool = new pg.Pool(config);
