@@ -1,6 +1,5 @@
-import { mkdir, readFile, rm } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import writeFileAtomic from 'write-file-atomic';
 
 export interface PhotoStore {
   write(name: string, jpeg: Buffer): Promise<void>;
@@ -14,7 +13,8 @@ export function diskPhotoStore(folder: string): PhotoStore {
   return {
     async write(name, jpeg) {
       await mkdir(dirname(pathOf(name)), { recursive: true, mode: 0o700 });
-      await writeFileAtomic(pathOf(name), jpeg, { mode: 0o600 });
+      // Written in place: nobody has the name until the file is whole, and a crash would strand a temporary one.
+      await writeFile(pathOf(name), jpeg, { mode: 0o600, flush: true });
     },
     read: (name) =>
       readFile(pathOf(name)).catch((error: NodeJS.ErrnoException) => {

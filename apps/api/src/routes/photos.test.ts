@@ -140,6 +140,13 @@ describe('an upload', () => {
     vi.spyOn(photoStore, 'write').mockImplementationOnce(write).mockRejectedValueOnce(full);
     await expect(hana.upload(await makeJpeg())).rejects.toMatchObject({ status: 507, code: 'storage_full' });
     expect(await dumpTables(server)).not.toContain('photos ');
+    expect(await photoFiles(server)).toEqual([]);
+  });
+
+  test('cut short before its row is saved leaves no file for long', async () => {
+    const hana = await server.signIn();
+    vi.spyOn(server.db, 'transaction').mockRejectedValueOnce(new Error('Connection terminated'));
+    await expect(hana.upload(await makeJpeg())).rejects.toMatchObject({ status: 503 });
     server.clock.advance(2 * HOUR_MS);
     await server.context.jobs.runDue();
     expect(await photoFiles(server)).toEqual([]);

@@ -10,17 +10,23 @@ export function fileName(objectKey: string, size?: 'card'): string {
   return size ? `${objectKey}.${size}.jpg` : `${objectKey}.jpg`;
 }
 
+export async function removeFiles({ photoStore }: Context, objectKeys: string[]): Promise<void> {
+  const names = objectKeys.flatMap((key) => [fileName(key), fileName(key, 'card')]);
+  await Promise.all(names.map((name) => photoStore.remove(name)));
+}
+
 /**
  * Deletes the files of deleted photos. Call it after the commit. It never fails the call that it follows:
  * what it cannot delete stays listed for the next time.
  */
-export async function emptyPhotoTrash({ db, clock, photoStore, log }: Context): Promise<void> {
+export async function emptyPhotoTrash(context: Context): Promise<void> {
+  const { db, clock, log } = context;
   try {
     for (;;) {
       const due = await db.select().from(photoTrash).where(lte(photoTrash.dueAt, clock.now())).limit(BATCH);
       const keys = due.map(({ objectKey }) => objectKey);
       if (keys.length === 0) return;
-      await Promise.all(keys.flatMap((key) => [fileName(key), fileName(key, 'card')]).map(photoStore.remove));
+      await removeFiles(context, keys);
       await db.delete(photoTrash).where(inArray(photoTrash.objectKey, keys));
     }
   } catch (err) {

@@ -9,7 +9,7 @@ import { notFound, Refusal } from '../lib/refusal';
 import { lockViewer } from './accounts';
 import { spend, type Allowance } from './allowances';
 import { inTransaction, type Context, type Viewer } from './context';
-import { fileName } from './photo-files';
+import { fileName, removeFiles } from './photo-files';
 import { canMeetDog } from './visibility';
 
 const UPLOADS: Allowance = {
@@ -49,8 +49,14 @@ export async function storePhoto(
   const objectKey = randomBytes(16).toString('hex');
   // The files count as trash until their row is committed, so a failure or a crash leaves nothing for long.
   await context.db.insert(photoTrash).values({ objectKey, dueAt: context.clock.fromNow(HOUR_MS) });
-  await context.photoStore.write(fileName(objectKey), jpeg);
-  await context.photoStore.write(fileName(objectKey, 'card'), card);
+  try {
+    await context.photoStore.write(fileName(objectKey), jpeg);
+    await context.photoStore.write(fileName(objectKey, 'card'), card);
+  } catch (error) {
+    // At once, since the likely cause is a disk that needs the room.
+    await removeFiles(context, [objectKey]);
+    throw error;
+  }
 
   return inTransaction(context, async (context) => {
     const { db, clock } = context;
