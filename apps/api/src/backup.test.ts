@@ -1,27 +1,15 @@
 import { execFile } from 'node:child_process';
-import { cp, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { accountApi, dogsApi, photosApi } from '@buddy/core';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { signInVerified } from './services/sign-in';
 import { startServer } from './start';
 import { createClient } from './testing/client';
-import { createScratchDatabase, TEST_DATABASE_URL } from './testing/databases';
-import { addDogFor, HOME } from './testing/factories';
-
-async function scratchFolder() {
-  const folder = await mkdtemp(join(tmpdir(), 'buddy-backup-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
-  return folder;
-}
-
-async function scratchSite() {
-  const database = await createScratchDatabase();
-  onTestFinished(() => database.drop());
-  return { DATA_DIR: await scratchFolder(), DATABASE_URL: database.url };
-}
+import { TEST_DATABASE_URL } from './testing/databases';
+import { onboard } from './testing/factories';
+import { scratchFolder, scratchSite } from './testing/site';
 
 async function withServer(env, use) {
   const server = await startServer({ mode: 'serve', env: { ...env, PORT: '0' } });
@@ -38,10 +26,7 @@ async function whatTheOwnerSees({ url }, token) {
 
 async function addOwner(server) {
   const { token } = await signInVerified(server.context, 'mia@example.com');
-  const owner = createClient(server.url, token);
-  await owner.call(accountApi.change, { body: { nickname: 'ミア 🐕' } });
-  await owner.call(accountApi.setHome, { body: HOME });
-  await addDogFor(owner);
+  await onboard(createClient(server.url, token), { nickname: 'ミア 🐕' });
   return { token, seen: await whatTheOwnerSees(server, token) };
 }
 

@@ -9,8 +9,9 @@ const HELP = `Usage: dog-walking-buddy [command]
 ${manifest.description}
 
 Commands:
-  serve           Serve the API and the web app (the default)
-  demo [--empty]  The same in memory, with sign-in code 000000 and sample neighbours
+  serve                 Serve the API and the web app (the default)
+  demo [--empty]        The same in memory, with sign-in code 000000 and sample neighbours
+  delete-account EMAIL  Delete an account for good, as its owner could if they were able to sign in
 
 Options:
   -h, --help      Show this text
@@ -46,6 +47,14 @@ function announce({ url, context: { standIn, settings } }: RunningServer): void 
   if (!settings.SMTP_URL) console.log('SMTP_URL is not set, so sign-in codes are printed here.');
 }
 
+async function deleteAccount([email, ...more]: string[]): Promise<void> {
+  if (!email || more.length > 0)
+    throw new StartFailure('delete-account takes one email address. See --help.');
+  const { deleteAccountByEmail } = await import('./delete-account');
+  await deleteAccountByEmail(process.env, email);
+  console.log(`Deleted the account of ${email}.`);
+}
+
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
@@ -57,6 +66,7 @@ async function main(): Promise<void> {
   });
   if (values.help) return console.log(HELP);
   if (values.version) return console.log(manifest.version);
+  if (positionals[0] === 'delete-account') return deleteAccount(positionals.slice(1));
 
   const mode = chooseMode(positionals, values.empty);
   const { startServer } = await import('./start');

@@ -1,8 +1,8 @@
 import { and, eq, inArray, isNull, not, or, sql } from 'drizzle-orm';
 import { publish } from '../db/events';
 import { conversations, reports, users } from '../db/schema';
-import { lockViewer } from './accounts';
-import { inTransaction, type Context, type Viewer } from './context';
+import { lockOwners } from './accounts';
+import { inTransaction, type Context } from './context';
 import { forgetSignInCode } from './email-codes';
 import { keepBlocksAgainst } from './kept-blocks';
 import { appleGrantsOf, revokeAppleGrants } from './oauth';
@@ -32,11 +32,13 @@ async function eraseOwner(context: Context, userId: string): Promise<void> {
   await eraseSettledReports(context, reportIds);
 }
 
-export async function deleteAccount(context: Context, viewer: Viewer): Promise<void> {
+/** Also deletes a suspended account. One that is already gone is left at that. */
+export async function deleteAccount(context: Context, userId: string): Promise<void> {
   const appleGrants = await inTransaction(context, async (context) => {
     // One at a time: two friends' deletions reach the rows that they share in different orders, and deadlock.
     await context.db.execute(sql`select pg_advisory_xact_lock(hashtext('account deletion'))`);
-    const user = await lockViewer(context, viewer);
+    const [user] = await lockOwners(context, [userId]);
+    if (!user) return [];
     const grants = await appleGrantsOf(context, user.id);
     await keepBlocksAgainst(context, user);
     await forgetSignInCode(context, user.email);

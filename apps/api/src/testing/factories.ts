@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { dogsApi, snapToGrid, type DogInput, type Point } from '@buddy/core';
+import { accountApi, dogsApi, snapToGrid, type DogInput, type Point } from '@buddy/core';
 import sharp from 'sharp';
 import { pointAway } from '../lib/point-away';
 import type { Client } from './client';
@@ -35,6 +35,22 @@ export function dogInput(photoKeys: string[], changes: Partial<DogInput> = {}) {
 export async function addDogFor(owner: Client, changes: Partial<DogInput> = {}) {
   const { objectKey } = await owner.upload(await makeJpeg());
   return owner.call(dogsApi.create, { body: dogInput([objectKey], changes) });
+}
+
+export interface Onboarding {
+  nickname?: string;
+  home?: Point;
+  dog?: Partial<DogInput>;
+}
+
+/** Gives a signed-in owner a nickname, a home and one dog. */
+export async function onboard<Owner extends Client>(
+  owner: Owner,
+  { nickname = 'Hana', home = HOME, dog }: Onboarding = {},
+) {
+  await owner.call(accountApi.change, { body: { nickname } });
+  await owner.call(accountApi.setHome, { body: home });
+  return { ...owner, nickname, dog: await addDogFor(owner, dog) };
 }
 
 /** The hardest kind of picture to compress, and the same every time. */

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { accountApi, type DogInput, type Point } from '@buddy/core';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { openEmbedded } from '../db/embedded';
@@ -13,16 +12,9 @@ import { signInVerified } from '../services/sign-in';
 import { startServer, type RunningServer, type StartOptions } from '../start';
 import { createClient } from './client';
 import { createScratchDatabase, TEST_DATABASE_URL } from './databases';
-import { addDogFor, HOME } from './factories';
+import { onboard, type Onboarding } from './factories';
 
 export const MODERATOR_EMAIL = 'moderator@example.com';
-
-interface OwnerOptions {
-  email?: string;
-  nickname?: string;
-  home?: Point;
-  dog?: Partial<DogInput>;
-}
 
 /**
  * One listening server for a test file, on PGlite or on a database of its own at TEST_DATABASE_URL. Each test
@@ -90,12 +82,8 @@ export function useTestServer(env: Environment = {}, options: Partial<StartOptio
     return { ...createClient(running.url, token), id: user.id, email, token };
   }
 
-  /** Through onboarding: a nickname, a home and one dog. */
-  async function addOwner({ email, nickname = 'Hana', home = HOME, dog }: OwnerOptions = {}) {
-    const owner = await signIn(email);
-    await owner.call(accountApi.change, { body: { nickname } });
-    await owner.call(accountApi.setHome, { body: home });
-    return { ...owner, nickname, dog: await addDogFor(owner, dog) };
+  async function addOwner({ email, ...onboarding }: Onboarding & { email?: string } = {}) {
+    return onboard(await signIn(email), onboarding);
   }
 
   return {

@@ -6,7 +6,11 @@ import type { TestOwner } from './server';
 // Fixed, so that two walks can be exactly back to back.
 const LOADED_AT = Date.now();
 
-export function walkInput(owner: TestOwner, hoursAhead: number, changes: Partial<NoticeInput> = {}) {
+export function walkInput(
+  owner: Pick<TestOwner, 'dog'>,
+  hoursAhead: number,
+  changes: Partial<NoticeInput> = {},
+) {
   return {
     dogId: owner.dog.id,
     startsAt: new Date(LOADED_AT + hoursAhead * HOUR_MS).toISOString(),

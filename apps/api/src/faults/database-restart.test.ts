@@ -1,0 +1,60 @@
+import { accountApi, chatApi, dogsApi, SOCKET_CLOSE_CODES } from '@buddy/core';
+import { expect, onTestFinished, test } from 'vitest';
+import { postgresPrograms, startCluster } from '../testing/cluster';
+import { TEST_DATABASE_URL } from '../testing/databases';
+import { addDogFor, HOME } from '../testing/factories';
+import { run, scratchFolder, signUp } from '../testing/site';
+import { befriend, connect } from '../testing/socket';
+
+// More than the pool holds, so that a connection lost for good on each failure would show.
+const CALLS_AT_ONCE = 15;
+
+test.runIf(TEST_DATABASE_URL)(
+  'service and chat resume by themselves after PostgreSQL is restarted, and after it crashes',
+  { timeout: 240_000 },
+  async ({ skip }) => {
+    skip(!postgresPrograms(), 'PostgreSQL’s programs are not installed here');
+    const cluster = await startCluster();
+    onTestFinished(cluster.remove);
+    const server = run([], { DATA_DIR: await scratchFolder(), DATABASE_URL: cluster.url });
+    const url = await server.url();
+    const [hana, ken] = [await signUp(server, 'hana@example.com'), await signUp(server, 'ken@example.com')];
+    const id = await befriend(hana, ken);
+    const dogs = [hana.dog];
+    const rush = () =>
+      Promise.all(
+        Array.from(
+          { length: CALLS_AT_ONCE },
+          async () => (await hana.send(accountApi.setHome, { body: HOME })).status,
+        ),
+      );
+    let [hanas, kens] = [await connect(url, hana), await connect(url, ken)];
+
+    for (const mode of ['fast', 'immediate'] as const) {
+      dogs.push(await addDogFor(hana));
+      const { message } = await hanas.say(id, 'Just before');
+      await Promise.all([hanas, kens].map((link) => link.next('message.new')));
+      const interrupted = rush();
+      await hana.call(accountApi.health);
+      cluster.stop(mode);
+      expect([200, 503]).toEqual(expect.arrayContaining(await interrupted));
+      expect(await rush()).toEqual(Array(CALLS_AT_ONCE).fill(503));
+      await expect(hana.call(accountApi.health)).rejects.toMatchObject({ code: 'unavailable' });
+      expect(await kens.say(id, 'Meanwhile', mode)).toMatchObject({ code: 'unavailable' });
+
+      cluster.start();
+      // That is how the apps learn that they may have missed something.
+      expect([await hanas.closed, await kens.closed]).toEqual(Array(2).fill(SOCKET_CLOSE_CODES.catchUp));
+      [hanas, kens] = [await connect(url, hana), await connect(url, ken)];
+      expect(await rush()).toEqual(Array(CALLS_AT_ONCE).fill(200));
+      expect((await hana.call(dogsApi.mine)).items).toEqual(dogs);
+      expect((await ken.call(chatApi.read, { params: { id } })).lastMessage).toEqual(message);
+      await kens.say(id, 'Meanwhile', mode);
+      for (const link of [hanas, kens])
+        expect(await link.next('message.new')).toMatchObject({
+          message: { body: 'Meanwhile', seq: message.seq + 1 },
+        });
+    }
+    expect((await server.kill('SIGTERM')).status).toBe(0);
+  },
+);
