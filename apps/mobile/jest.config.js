@@ -10,7 +10,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@shopify/flash-list|@rnmapbox|p-limit|yocto-queue|'),
+    pattern.replace('(?!(', '(?!(@shopify/flash-list|@rnmapbox|'),
   ),
   // The first test of a file also pays for compiling React Native.
   testTimeout: 60_000,

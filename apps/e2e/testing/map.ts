@@ -9,7 +9,7 @@ export function pinOn(page: Page) {
   return mapOn(page).getByTestId('map-pin');
 }
 
-export async function searchTown(page: Page, name: string) {
+async function searchTown(page: Page, name: string) {
   await page.getByRole('searchbox').fill(name);
   await mapOn(page).getByRole('button', { name }).first().click();
 }

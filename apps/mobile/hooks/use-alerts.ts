@@ -1,8 +1,9 @@
+import { chatApi } from '@buddy/core';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cachedChat } from '@/lib/chat/cached-chat';
+import { cachedItem } from '@/lib/cache/cached-item';
 import type { StackRoutes } from '@/lib/navigation/routes';
 import type { PushEvent, PushService } from '@/lib/push/push-service';
 import { showToast } from '@/stores/toast';
@@ -29,7 +30,7 @@ export function useAlerts(push: PushService): void {
     const { conversationId } = event;
     const onScreen = navigation.getState()?.routes.at(-1)?.params as Partial<StackRoutes['Chat']> | undefined;
     if (onScreen?.conversationId === conversationId) return;
-    const name = cachedChat(client, conversationId)?.owner?.nickname;
+    const name = cachedItem(client, chatApi.list, conversationId)?.owner?.nickname;
     showToast(name ? t('chat.alerts.chatFrom', { name }) : t('chat.alerts.chat'), {
       label,
       onPress: () => navigation.navigate('Chat', { conversationId }),

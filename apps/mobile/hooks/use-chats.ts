@@ -7,10 +7,10 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { failedWith } from '@/lib/api/api-error';
+import { nullIfGone } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
+import { cachedItem } from '@/lib/cache/cached-item';
 import { endpointPages, KEEP_OFFLINE, keyOf } from '@/lib/cache/queries';
-import { cachedChat } from '@/lib/chat/cached-chat';
 import { historyKey } from '@/lib/chat/history';
 
 export function useChats(): UseInfiniteQueryResult<Conversation[]> {
@@ -18,14 +18,12 @@ export function useChats(): UseInfiniteQueryResult<Conversation[]> {
 }
 
 async function readChat(client: QueryClient, id: string): Promise<Conversation | null> {
-  try {
-    return await api(chatApi.read, { params: { id } });
-  } catch (error) {
-    if (!failedWith(error, 'not_found', 'invalid_input')) throw error;
+  const chat = await api(chatApi.read, { params: { id } }).catch(nullIfGone);
+  if (!chat) {
     client.removeQueries({ queryKey: historyKey(id) });
     void client.invalidateQueries({ queryKey: keyOf(chatApi.list) });
-    return null;
   }
+  return chat;
 }
 
 /** `chat` is null once it is gone. Until it has been read, the list's copy stands in, also offline. */
@@ -40,5 +38,5 @@ export function useChat(id: string): {
     staleTime: 0,
     ...KEEP_OFFLINE,
   });
-  return { chat: query.data === undefined ? cachedChat(client, id) : query.data, query };
+  return { chat: query.data === undefined ? cachedItem(client, chatApi.list, id) : query.data, query };
 }

@@ -9,9 +9,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { failedWith } from '@/lib/api/api-error';
+import { nullIfGone } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
-import { endpointPages, KEEP_OFFLINE, keyOf, listItems, type Pages } from '@/lib/cache/queries';
+import { cachedItem } from '@/lib/cache/cached-item';
+import { endpointPages, KEEP_OFFLINE, keyOf } from '@/lib/cache/queries';
 import type { NoticeSection } from '@/lib/notices/sections';
 import { useBadges } from './use-badges';
 
@@ -28,17 +29,12 @@ export function useNotice(id: string): UseQueryResult<Notice | null> {
   const lists = { queryKey: keyOf(noticesApi.list) };
   return useQuery({
     queryKey: keyOf(noticesApi.read, { params: { id } }),
-    queryFn: () =>
-      api(noticesApi.read, { params: { id } }).catch((error: unknown) => {
-        if (!failedWith(error, 'not_found', 'invalid_input')) throw error;
-        void client.invalidateQueries(lists);
-        return null;
-      }),
-    initialData: () =>
-      client
-        .getQueriesData<Pages<Notice>>(lists)
-        .flatMap(([, pages]) => (pages ? listItems(pages) : []))
-        .find((notice) => notice.id === id),
+    async queryFn() {
+      const notice = await api(noticesApi.read, { params: { id } }).catch(nullIfGone);
+      if (!notice) void client.invalidateQueries(lists);
+      return notice;
+    },
+    initialData: () => cachedItem(client, noticesApi.list, id),
     initialDataUpdatedAt: () => client.getQueryCache().find({ ...lists, exact: false })?.state.dataUpdatedAt,
     staleTime: 0,
   });

@@ -1,7 +1,11 @@
 import { accountApi, type ServerInfo } from '@buddy/core';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { endpointQuery, KEEP_OFFLINE } from '@/lib/cache/queries';
 
+export function useServerInfoQuery(): UseQueryResult<ServerInfo> {
+  return useQuery({ ...endpointQuery(accountApi.serverInfo), ...KEEP_OFFLINE });
+}
+
 export function useServerInfo(): ServerInfo | undefined {
-  return useQuery({ ...endpointQuery(accountApi.serverInfo), ...KEEP_OFFLINE }).data;
+  return useServerInfoQuery().data;
 }

@@ -1,13 +1,11 @@
-import { accountApi } from '@buddy/core';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { endpointQuery, KEEP_OFFLINE } from '@/lib/cache/queries';
+import { useServerInfoQuery } from './use-server-info';
 
 const LOAD_TIMEOUT_MS = 15_000;
 
 /** Undefined until the server has answered, or failed to. */
 export function useMapboxToken(): string | null | undefined {
-  const { data, isFetched } = useQuery({ ...endpointQuery(accountApi.serverInfo), ...KEEP_OFFLINE });
+  const { data, isFetched } = useServerInfoQuery();
   return data || isFetched ? (data?.mapboxToken ?? null) : undefined;
 }
 

@@ -4,15 +4,13 @@ import { createJSONStorage, type PersistOptions } from 'zustand/middleware';
 const restorations: Promise<void>[] = [];
 
 /** Options for zustand's `persist`. The app's first screen waits until every such store has been read. */
-export function savedAs<State, Saved = State>(
-  name: string,
-  version: number = 1,
-): PersistOptions<State, Saved> {
+export function savedAs<State, Saved = State>(name: string): PersistOptions<State, Saved> {
   let restored: () => void;
   restorations.push(new Promise((resolve) => (restored = resolve)));
   return {
     name,
-    version,
+    // Raising this without a `migrate` would drop what every owner has stored.
+    version: 1,
     storage: createJSONStorage(() => AsyncStorage),
     onRehydrateStorage: () => () => restored(),
   };

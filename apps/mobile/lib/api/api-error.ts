@@ -22,3 +22,9 @@ export function failedWith(error: unknown, ...codes: FailureCode[]): error is Ap
 export function isOutage(error: unknown): boolean {
   return failedWith(error, 'unreachable', 'unavailable');
 }
+
+/** Null if what was asked for does not exist. A malformed id can come from an address typed into a browser. */
+export function nullIfGone(error: unknown): null {
+  if (failedWith(error, 'not_found', 'invalid_input')) return null;
+  throw error;
+}

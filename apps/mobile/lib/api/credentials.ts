@@ -1,5 +1,10 @@
 export type Rejection = 'unauthorized' | 'suspended';
 
+/** Whether a refusal ends the sign-in. */
+export function isRejection(code: string): code is Rejection {
+  return code === 'unauthorized' || code === 'suspended';
+}
+
 interface Credentials {
   token: () => string | null;
   /** The server has refused this token for good. */

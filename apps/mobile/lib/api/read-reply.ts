@@ -1,6 +1,6 @@
 import type { Failure } from '@buddy/core';
 import { ApiError } from './api-error';
-import { reportRejection } from './credentials';
+import { isRejection, reportRejection } from './credentials';
 
 function parseJson(body: string): unknown {
   try {
@@ -18,6 +18,6 @@ export function readReply<Reply>(status: number, body: string, token: string | n
   if (status < 300) return json as Reply;
 
   const { code = 'unreachable', message } = (json ?? {}) as Partial<Failure>;
-  if (token && (code === 'unauthorized' || code === 'suspended')) reportRejection(token, code);
+  if (token && isRejection(code)) reportRejection(token, code);
   throw new ApiError(code, message);
 }

@@ -4,7 +4,7 @@ import { api, type InputArgument } from '@/lib/api/client';
 
 export type Cursor = string | undefined;
 export type Pages<Item> = InfiniteData<Page<Item>, Cursor>;
-type ItemOf<E extends Endpoint> = EndpointReply<E> extends Page<infer Item> ? Item : never;
+export type ItemOf<E extends Endpoint> = EndpointReply<E> extends Page<infer Item> ? Item : never;
 
 export const KEPT_MS = 14 * 24 * 60 * 60 * 1000;
 
@@ -23,7 +23,7 @@ export function endpointQuery<E extends Endpoint>(
   return { queryKey: keyOf(endpoint, input[0]), queryFn: () => api(endpoint, ...input) };
 }
 
-export function fetchPage<E extends Endpoint>(
+function fetchPage<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E>,
   cursor?: Cursor,

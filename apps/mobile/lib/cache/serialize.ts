@@ -5,7 +5,7 @@ import { isPages } from './queries';
 type SavedQuery = PersistedClient['clientState']['queries'][number];
 
 // At 3 bytes a character this stays under the 2 MB that Android's AsyncStorage can read back.
-export const CACHE_CHARACTERS = 600_000;
+const CACHE_CHARACTERS = 600_000;
 export const CACHE_PAGES = 5;
 
 function asSaved(query: SavedQuery): SavedQuery {

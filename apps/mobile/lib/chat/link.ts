@@ -1,4 +1,5 @@
 import { serverFrameSchema, SOCKET_CLOSE_CODES, type AppFrame, type ServerFrame } from '@buddy/core';
+import { isRejection, type Rejection } from '@/lib/api/credentials';
 
 export const LINK_TIMES = { answerMs: 10_000, heartbeatMs: 20_000, firstRetryMs: 500, lastRetryMs: 15_000 };
 
@@ -12,7 +13,7 @@ interface LinkOptions {
   openSocket: () => WebSocket;
   token: () => string | null;
   /** The server has refused this token for good. */
-  onRejected: (token: string, why: 'unauthorized' | 'suspended') => void;
+  onRejected: (token: string, why: Rejection) => void;
 }
 
 function readFrame(data: unknown): ServerFrame | undefined {
@@ -102,9 +103,7 @@ export class ChatLink {
       return this.emit(frame);
     }
     this.retry();
-    if (frame.type === 'refused' && (frame.code === 'unauthorized' || frame.code === 'suspended')) {
-      this.options.onRejected(token, frame.code);
-    }
+    if (frame.type === 'refused' && isRejection(frame.code)) this.options.onRejected(token, frame.code);
   }
 
   private retry(soonestMs = 0): void {

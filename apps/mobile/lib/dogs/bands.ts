@@ -1,7 +1,7 @@
-import type { NearbyDog } from '@buddy/core';
+import { NEARBY_LIMITS, type NearbyDog } from '@buddy/core';
 
 const BAND_EDGES_KM = [0.5, 1, 2];
-const OUTER_EDGE_KM = 3;
+const OUTER_EDGE_KM = NEARBY_LIMITS.radiusM / 1000;
 
 /** A dog, or the outer edge in km of the band that follows. */
 export type NearbyRow = NearbyDog | number;
