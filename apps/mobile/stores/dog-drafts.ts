@@ -2,6 +2,7 @@ import type { OwnDog } from '@buddy/core';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import { isAbandoned } from '@/lib/abandoned';
 import { startingValues, type DogEntries } from '@/lib/dogs/dog-form';
 import { discardLeftovers } from '@/lib/photos/local-files';
 import { alreadyOnDog, hasLapsed, type Omission, type UploadedPhoto } from '@/lib/photos/tray-photo';
@@ -25,10 +26,12 @@ export interface Opening extends Pick<DogDraft, 'clientId' | 'values'> {
   proofs: { photos: UploadedPhoto[]; omissions: Omission[] };
 }
 
-const useDrafts = create<Partial<Record<string, DogDraft>>>()(persist(() => ({}), savedAs('dog-drafts')));
+type KeptDraft = DogDraft & { keptAt: number };
 
-function dropDrafts(isGone: (key: string) => boolean): void {
-  const kept = Object.entries(useDrafts.getState()).filter(([key]) => !isGone(key));
+const useDrafts = create<Record<string, KeptDraft>>()(persist(() => ({}), savedAs('dog-drafts')));
+
+function dropDrafts(isGone: (key: string, draft: KeptDraft) => boolean): void {
+  const kept = Object.entries(useDrafts.getState()).filter(([key, draft]) => !isGone(key, draft));
   useDrafts.setState(Object.fromEntries(kept), true);
 }
 
@@ -37,7 +40,7 @@ export function draftKey(accountId: string, dog?: OwnDog): string {
 }
 
 export function keepDraft(key: string, draft: DogDraft): void {
-  useDrafts.setState({ [key]: draft });
+  useDrafts.setState({ [key]: { ...draft, keptAt: Date.now() } });
 }
 
 export function dropDraft(key: string): void {
@@ -86,7 +89,12 @@ export function openDraft(key: string, dog: OwnDog | undefined, ownDogs: OwnDog[
 // A draft outlasts an expired token, so that signing in again loses nothing.
 onSessionEnd((ending, accountId) => {
   if (ending !== 'unauthorized') dropDrafts((key) => key.startsWith(accountId));
+  // Android's picker leaves a second copy of each camera shot, whose address it does not give.
+  discardLeftovers();
 });
+
+// The dog or the account may have been deleted on another device.
+useDrafts.persist.onFinishHydration(() => dropDrafts((_key, { keptAt }) => isAbandoned(keptAt)));
 
 // No draft refers to a file, so at start-up every one of them is a leftover.
 discardLeftovers();

@@ -32,15 +32,18 @@ export function borrowToken(token: string): void {
   useSession.setState({ token });
 }
 
-export function endSession(ending: Ending): void {
+type EndListener = (ending: Ending, accountId: string) => void;
+const endListeners: EndListener[] = [];
+
+/** Name the account where its session may have ended already, in a way that kept its data. */
+export function endSession(ending: Ending, accountId: string | null = useSession.getState().accountId): void {
   useSession.setState({ token: null, accountId: null, ending });
+  if (accountId) for (const listener of endListeners) listener(ending, accountId);
 }
 
 /** For whatever keeps an account's data on the device. */
-export function onSessionEnd(listener: (ending: Ending, accountId: string) => void): void {
-  useSession.subscribe(({ ending }, { accountId }) => {
-    if (ending && accountId) listener(ending, accountId);
-  });
+export function onSessionEnd(listener: EndListener): void {
+  endListeners.push(listener);
 }
 
 onSessionEnd((_ending, accountId) => void Promise.all([eraseAccountCache(accountId), eraseImageCache()]));

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { onSessionEnd } from './session';
 
 interface Toast {
   text: string;
@@ -14,3 +15,6 @@ export function showToast(text: string, action?: Toast['action']): void {
 export function hideToast(): void {
   useToast.setState({ toast: null });
 }
+
+// A toast can name a friend, and lead to their chat.
+onSessionEnd(hideToast);

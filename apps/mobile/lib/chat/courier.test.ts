@@ -5,6 +5,7 @@ import { startCourier } from './courier';
 import { ChatLink, LINK_TIMES } from './link';
 import { Outbox } from './outbox';
 
+const DAY_MS = 24 * 60 * 60_000;
 const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 const refusal = ({ clientId = null }, code) => ({ type: 'refused', clientId, code, message: code });
 const bodies = (messages) => messages.map(({ body }) => body);
@@ -61,6 +62,42 @@ test('a restart sends what was left in order, past damaged entries and a clock s
   await pass();
   expect(bodies(server.stored)).toEqual(['c', 'a', 'b']);
   expect(await AsyncStorage.getAllKeys()).toEqual(['outbox:mia:damaged', 'outbox:ken:x']);
+});
+
+test('after 30 days a refused message goes, and so does another account’s, but one that can be sent is', async () => {
+  const [mias, kens] = [new Outbox(AsyncStorage, 'mia'), new Outbox(AsyncStorage, 'ken')];
+  async function writeThree(when) {
+    const message = (name) => ({
+      clientId: `${name}-${when}`,
+      conversationId: CHAT_ID,
+      body: `${name} ${when}`,
+    });
+    await kens.add(message('kept'));
+    await mias.add(message('refused'));
+    mias.mark(`refused-${when}`, { code: 'chat_closed', message: 'Closed' });
+    await mias.add(message('waiting'));
+  }
+  await writeThree('earlier');
+  jest.setSystemTime(Date.now() + 2 * DAY_MS);
+  await writeThree('lately');
+  jest.setSystemTime(Date.now() + 29 * DAY_MS);
+
+  const server = fakeSocket();
+  const { outbox } = launch();
+  await pass();
+  expect(bodies(server.stored)).toEqual(['waiting earlier', 'waiting lately']);
+  expect(bodies(outbox.unsent)).toEqual(['refused lately']);
+  expect(await AsyncStorage.getAllKeys()).toEqual(['outbox:ken:kept-lately', 'outbox:mia:refused-lately']);
+});
+
+test('a refusal with a newer server’s code holds up nothing', async () => {
+  const server = fakeSocket(({ body }) => (body === 'first' ? null : undefined));
+  const { outbox, write } = launch();
+  await Promise.all([write('first'), write('second'), pass()]);
+  server.sockets[0].onmessage({ data: JSON.stringify(refusal({ clientId: 'first' }, 'chat_paused')) });
+  await pass();
+  expect(outbox.unsent).toMatchObject([{ body: 'first', failure: { message: 'chat_paused' } }]);
+  expect(bodies(server.stored)).toEqual(['second']);
 });
 
 test('a silent socket is given up, and attempts back off until one succeeds', async () => {

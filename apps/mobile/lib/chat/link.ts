@@ -1,4 +1,5 @@
 import { serverFrameSchema, SOCKET_CLOSE_CODES, type AppFrame, type ServerFrame } from '@buddy/core';
+import { z } from 'zod';
 import { isRejection, type Rejection } from '@/lib/api/credentials';
 
 export const LINK_TIMES = { answerMs: 10_000, heartbeatMs: 20_000, firstRetryMs: 500, lastRetryMs: 15_000 };
@@ -16,9 +17,16 @@ interface LinkOptions {
   onRejected: (token: string, why: Rejection) => void;
 }
 
+/** A newer server may refuse with a code that this version does not know. Dropped, that would stop the outbox. */
+const frameSchema = serverFrameSchema.or(
+  z
+    .object({ type: z.literal('refused'), clientId: z.string().nullable(), message: z.string() })
+    .transform((refusal) => ({ ...refusal, code: 'internal' as const })),
+);
+
 function readFrame(data: unknown): ServerFrame | undefined {
   try {
-    return serverFrameSchema.parse(JSON.parse(String(data)));
+    return frameSchema.parse(JSON.parse(String(data)));
   } catch {
     // A newer server may send frames that this version does not know.
     return undefined;

@@ -1,6 +1,9 @@
 import { failureSchema, type Failure } from '@buddy/core';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { isAbandoned } from '@/lib/abandoned';
+
+const EVERY_OUTBOX = 'outbox:';
 
 const unsentSchema = z.object({
   version: z.literal(1),
@@ -8,8 +11,8 @@ const unsentSchema = z.object({
   conversationId: z.string(),
   body: z.string(),
   queuedAt: z.number(),
-  /** Why the server refused it. It then waits for Retry. */
-  failure: failureSchema.optional(),
+  /** Why the server refused it. It then waits for Retry, unless this version no longer knows the reason. */
+  failure: failureSchema.optional().catch(undefined),
 });
 export type Unsent = z.infer<typeof unsentSchema>;
 
@@ -21,12 +24,12 @@ export interface OutboxStorage {
   multiRemove(keys: string[]): Promise<void>;
 }
 
-function readUnsent(stored: string | null): Unsent[] {
+function readUnsent(stored: string | null): Unsent | undefined {
   try {
-    return [unsentSchema.parse(JSON.parse(stored ?? ''))];
+    return unsentSchema.parse(JSON.parse(stored ?? ''));
   } catch {
     // Left where it is, as another version of the app may have written it.
-    return [];
+    return undefined;
   }
 }
 
@@ -39,11 +42,8 @@ export class Outbox {
 
   constructor(storage: OutboxStorage, accountId: string) {
     this.storage = storage;
-    this.prefix = `outbox:${accountId}:`;
-    this.inTurn(async () => {
-      const stored = await storage.multiGet(await this.keys());
-      this.show(stored.flatMap(([, value]) => readUnsent(value)).sort((a, b) => a.queuedAt - b.queuedAt));
-    });
+    this.prefix = `${EVERY_OUTBOX}${accountId}:`;
+    this.inTurn(() => this.load());
   }
 
   get unsent(): Unsent[] {
@@ -78,7 +78,7 @@ export class Outbox {
   erase(): Promise<void> {
     return this.inTurn(async () => {
       this.show([]);
-      await this.storage.multiRemove(await this.keys());
+      await this.storage.multiRemove(await this.keys(this.prefix));
     });
   }
 
@@ -89,8 +89,23 @@ export class Outbox {
     return done;
   }
 
-  private async keys(): Promise<string[]> {
-    return (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
+  /** Also clears out what nobody can reach: a refusal in a chat that is gone, or an account that never returned. */
+  private async load(): Promise<void> {
+    const own: Unsent[] = [];
+    const abandoned: string[] = [];
+    for (const [key, value] of await this.storage.multiGet(await this.keys(EVERY_OUTBOX))) {
+      const message = readUnsent(value);
+      if (!message) continue;
+      const isOwn = key.startsWith(this.prefix);
+      if ((!isOwn || message.failure) && isAbandoned(message.queuedAt)) abandoned.push(key);
+      else if (isOwn) own.push(message);
+    }
+    this.show(own.sort((a, b) => a.queuedAt - b.queuedAt));
+    await this.storage.multiRemove(abandoned);
+  }
+
+  private async keys(prefix: string): Promise<string[]> {
+    return (await this.storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   }
 
   private save(message: Unsent): Promise<void> {

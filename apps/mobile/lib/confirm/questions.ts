@@ -21,5 +21,6 @@ export async function confirmNonCommercial(...texts: string[]): Promise<boolean>
     message: t('common.commercial.message', { term }),
     confirmLabel: t('common.commercial.confirm'),
     cancelLabel: t('common.edit'),
+    destructive: true,
   });
 }

@@ -10,7 +10,11 @@ export function watchConnectivity(): void {
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', (state) => {
+      // iOS reports no change of network to an app in the background, which could then stay offline.
+      if (state === 'active') void NetInfo.refresh();
+      setFocused(state === 'active');
+    });
     return () => subscription.remove();
   });
 }
