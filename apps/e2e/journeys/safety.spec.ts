@@ -54,6 +54,50 @@ for (const [place, meet] of Object.entries(PLACES)) {
   });
 }
 
+for (const place of ['a dog’s page', 'a notice', 'a chat']) {
+  test(`${place} that has gone can still be reported, with no word of the block`, async ({
+    server,
+    addOwner,
+    openAs,
+  }) => {
+    const [hana, ken] = [await addOwner(), await addOwner(KEN)];
+    const [at, evidence] = await PLACES[place](hana, ken);
+    const page = await openAs(hana, { at });
+    await expect(button(page, 'More')).toBeVisible();
+    await page.context().setOffline(true);
+    await expect(shown(page, /You’re offline/)).toBeVisible();
+    await ken.call(blocksApi.add, { body: { userId: hana.id } });
+    await page.context().setOffline(false);
+
+    await expect(shown(page, /no longer (available|up)/)).toBeVisible();
+    await expect(shown(page, /block/i)).toHaveCount(0);
+    await button(page, 'Report Ken').click();
+    await page.getByRole('radio', { name: 'Harassment' }).click();
+    await button(page, 'Report and block').click();
+    await expect(page.getByRole('tab', { name: 'Nearby' })).toBeVisible();
+    expect(await queuedReports(await signInAfresh(server.url, MODERATOR_EMAIL))).toMatchObject([
+      { evidence },
+    ]);
+  });
+}
+
+test('a half-written report outlasts the request that it is about', async ({ server, addOwner, openAs }) => {
+  const [hana, ken] = [await addOwner(), await addOwner(KEN)];
+  await sayHello(ken, hana, 'Want one?');
+  const page = await openAs(hana, { at: 'chats' });
+  await chooseFromMenu(page, 'Report');
+  await page.getByLabel('Details (optional)').fill('Selling puppies');
+  await ken.call(blocksApi.add, { body: { userId: hana.id } });
+  await expect(shown(page, 'No chats yet')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Harassment' }).click();
+  await button(page, 'Report and block').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await queuedReports(await signInAfresh(server.url, MODERATOR_EMAIL))).toMatchObject([
+    { detail: 'Selling puppies', evidence: { messages: [{ body: 'Want one?' }] } },
+  ]);
+});
+
 test('a report needs a reason, and its text outlasts a failure and a slip of the thumb', async ({
   addOwner,
   openAs,
@@ -86,6 +130,8 @@ test('a blocked owner leaves Nearby at once, and comes back when unblocked in Se
   await addOwner(KEN);
   const page = await openAs(hana);
   await shown(page, 'Rex').click();
+  // The card does not know the owner's name.
+  await expect(button(page, 'Say hello')).toBeVisible();
   await chooseFromMenu(page, 'Block');
   await expect(shown(page, 'Block Ken?')).toBeVisible();
   await button(page, 'Block').click();
@@ -101,6 +147,7 @@ test('a blocked owner leaves Nearby at once, and comes back when unblocked in Se
   await expect(shown(page, 'You haven’t blocked anyone')).toBeVisible();
 
   await page.goBack();
+  await expect(button(page, /Nickname/)).toBeVisible();
   await page.goBack();
   await openTab(page, 'Nearby');
   await expect(shown(page, 'Rex')).toBeVisible();

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DogEditorForm } from '@/components/dog-editor/DogEditorForm';
-import { Button } from '@/components/ui/Button';
-import { PendingView, StateView } from '@/components/ui/StateView';
+import { GonePage } from '@/components/safety/GonePage';
+import { PendingView } from '@/components/ui/StateView';
+import { useLastKnown } from '@/hooks/use-last-known';
 import { useMyDogs } from '@/hooks/use-my-dogs';
 import { useScreenTitle } from '@/hooks/use-screen-title';
 import type { ScreenProps } from '@/lib/navigation/routes';
@@ -14,8 +15,7 @@ export function DogEditorScreen({ navigation, route }: ScreenProps<'DogEditor'>)
   const query = useMyDogs();
   const listed = query.data?.find(({ id }) => id === dogId);
   // A dog that leaves the list while it is open, as a deleted one does, keeps its form until the screen closes.
-  const [dog, setDog] = useState(listed);
-  if (listed && listed !== dog) setDog(listed);
+  const dog = useLastKnown(dogId, listed);
   useScreenTitle(dog ? t('editor.editTitle', { name: dog.name }) : dogId ? '' : t('editor.addTitle'));
 
   function closeWith(message: string): void {
@@ -25,11 +25,7 @@ export function DogEditorScreen({ navigation, route }: ScreenProps<'DogEditor'>)
 
   if (dogId && !dog) {
     if (!query.data || query.isFetching) return <PendingView query={query} />;
-    return (
-      <StateView icon="paw" title={t('dog.gone')}>
-        <Button label={t('common.back')} onPress={navigation.goBack} />
-      </StateView>
-    );
+    return <GonePage icon="paw-outline" title={t('dog.gone')} />;
   }
   return (
     <DogEditorForm

@@ -1,3 +1,4 @@
+import type { DogProfile, NearbyDog } from '@buddy/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,18 +9,25 @@ import { ProfilePending } from '@/components/dog-profile/ProfilePending';
 import { ProfilePhotos } from '@/components/dog-profile/ProfilePhotos';
 import { ProfileSections } from '@/components/dog-profile/ProfileSections';
 import { ProfileTopBar } from '@/components/dog-profile/ProfileTopBar';
+import { GonePage } from '@/components/safety/GonePage';
 import { OwnerMenu } from '@/components/safety/OwnerMenu';
-import { Button } from '@/components/ui/Button';
+import type { Reportable } from '@/components/safety/SafetySheet';
 import { BottomBar } from '@/components/ui/Page';
 import { Bone } from '@/components/ui/Skeleton';
 import { StaleBanner } from '@/components/ui/StaleBanner';
-import { StateView } from '@/components/ui/StateView';
 import { Text } from '@/components/ui/Text';
 import { useCachedCard, useDogProfile } from '@/hooks/use-dog-profile';
+import { useLastKnown } from '@/hooks/use-last-known';
 import { useScreenTitle } from '@/hooks/use-screen-title';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { useColumnWidth } from '@/theme/styles';
 import { space } from '@/theme/tokens';
+
+function reportable(dog: DogProfile | NearbyDog): Reportable | undefined {
+  if (!('standing' in dog)) return { subject: { targetUserId: dog.ownerId, targetDogId: dog.id } };
+  if (dog.standing.state === 'own') return undefined;
+  return { subject: { targetUserId: dog.owner.id, targetDogId: dog.id }, nickname: dog.owner.nickname };
+}
 
 export function DogProfileScreen({ route, navigation }: ScreenProps<'DogDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -28,6 +36,8 @@ export function DogProfileScreen({ route, navigation }: ScreenProps<'DogDetail'>
   const card = useCachedCard(dogId);
   const profile = query.data;
   const dog = profile ?? card;
+  const known = useLastKnown(dogId, dog);
+  const about = known && reportable(known);
   useScreenTitle(dog?.name ?? '');
 
   const scrolled = useSharedValue(0);
@@ -36,24 +46,11 @@ export function DogProfileScreen({ route, navigation }: ScreenProps<'DogDetail'>
   const photoHeight = Math.round(Math.min(useColumnWidth(), useWindowDimensions().height * 0.44));
 
   if (profile === null) {
-    return (
-      <StateView icon="paw-outline" title={t('dog.gone')} body={t('dog.goneBody')}>
-        <Button label={t('common.back')} onPress={navigation.goBack} />
-      </StateView>
-    );
+    return <GonePage icon="paw-outline" title={t('dog.gone')} body={t('dog.goneBody')} about={about} />;
   }
 
-  const own = profile?.standing.state === 'own';
-  const ownerId = profile?.owner.id ?? card?.ownerId;
   const photos = profile?.photos ?? (card && [card.photo]);
-  const menu = ownerId && !own && (
-    <OwnerMenu
-      look="overPhoto"
-      subject={{ targetUserId: ownerId, targetDogId: dogId }}
-      nickname={profile?.owner.nickname}
-      onHidden={navigation.popToTop}
-    />
-  );
+  const menu = about && <OwnerMenu look="overPhoto" {...about} />;
 
   return (
     <View style={styles.screen}>
@@ -76,7 +73,7 @@ export function DogProfileScreen({ route, navigation }: ScreenProps<'DogDetail'>
       </Animated.ScrollView>
       {profile && (
         <BottomBar>
-          {own ? (
+          {profile.standing.state === 'own' ? (
             <Text variant="footnote" tone="secondary" centered>
               {t('dog.preview', { name: profile.name })}
             </Text>

@@ -1,15 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { StateView } from '@/components/ui/StateView';
+import { GonePage } from '@/components/safety/GonePage';
+import type { Reportable } from '@/components/safety/SafetySheet';
 
-export function NoticeGone(): ReactElement {
+export function NoticeGone({ about }: { about?: Reportable }): ReactElement {
   const { t } = useTranslation();
-  const { goBack } = useNavigation();
-  return (
-    <StateView icon="walk" title={t('walks.gone')} body={t('walks.goneBody')}>
-      <Button kind="secondary" label={t('common.back')} onPress={goBack} />
-    </StateView>
-  );
+  return <GonePage icon="walk" title={t('walks.gone')} body={t('walks.goneBody')} about={about} />;
 }

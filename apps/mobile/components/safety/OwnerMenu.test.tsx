@@ -6,20 +6,24 @@ import { useToast } from '@/stores/toast';
 import { renderScreen } from '@/testing/render';
 import { cannedReplies, refuse } from '@/testing/replies';
 import { OwnerMenu } from './OwnerMenu';
+import { SafetyHost } from './SafetyHost';
 
 const subject = { targetUserId: randomUUID(), conversationId: randomUUID() };
 const press = (name, role = 'button') => fireEvent.press(screen.getByRole(role, { name }));
 
 function openMenu() {
-  const onHidden = jest.fn();
-  renderScreen(() => <OwnerMenu subject={subject} nickname="Ken" onHidden={onHidden} />);
+  const { navigation } = renderScreen(() => (
+    <SafetyHost>
+      <OwnerMenu subject={subject} nickname="Ken" />
+    </SafetyHost>
+  ));
   press('More');
-  return onHidden;
+  return () => navigation.getCurrentRoute().name;
 }
 
 test('blocking asks first, in the sheet that is already open', async () => {
   const calls = cannedReplies([blocksApi.add]);
-  const onHidden = openMenu();
+  const currentScreen = openMenu();
   const sheet = screen.UNSAFE_getByType(Modal).instance;
   press('Block');
   expect(screen.getByText('Block Ken?')).toBeOnTheScreen();
@@ -27,14 +31,14 @@ test('blocking asks first, in the sheet that is already open', async () => {
   expect(calls).toEqual([]);
 
   press('Block');
-  await waitFor(() => expect(onHidden).toHaveBeenCalledTimes(1));
+  await waitFor(() => expect(currentScreen()).toBe('Tabs'));
   expect(calls[0].body).toEqual({ userId: subject.targetUserId });
   expect(useToast.getState().toast?.text).toMatch(/^Blocked/);
 });
 
 test('a refused report says why, and keeps what was written', async () => {
   const calls = cannedReplies([reportsApi.send, refuse('too_often', 'That is enough for today.')]);
-  const onHidden = openMenu();
+  const currentScreen = openMenu();
   press('Report');
   expect(screen.getByText(/a copy of this chat’s latest messages/)).toBeOnTheScreen();
   press('Harassment', 'radio');
@@ -44,5 +48,5 @@ test('a refused report says why, and keeps what was written', async () => {
   expect(await screen.findByText('That is enough for today.')).toBeOnTheScreen();
   expect(calls[0].body).toEqual({ ...subject, reason: 'harassment', detail: 'Rude' });
   expect(screen.getByLabelText('Details (optional)')).toHaveDisplayValue('Rude');
-  expect(onHidden).not.toHaveBeenCalled();
+  expect(currentScreen()).toBe('UnderTest');
 });

@@ -1,5 +1,6 @@
 import { REPORT_REASONS, reportInputSchema, TEXT_LIMITS, type ReportSubject } from '@buddy/core';
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -25,17 +26,29 @@ function copiedPart({
   return noticeId ? 'notice' : 'profile';
 }
 
-interface Props {
+export interface Reportable {
   subject: ReportSubject;
   nickname?: string;
+}
+
+export interface SafetyCase extends Reportable {
+  firstStep: 'menu' | 'report';
+}
+
+export function ownerName(t: TFunction, { nickname }: Reportable): string {
+  return nickname ? t('safety.named', { nickname }) : t('safety.unnamed');
+}
+
+interface Props extends SafetyCase {
   onClose: () => void;
   onHidden: () => void;
 }
 
 /** One sheet whose content changes, since iOS cannot present a sheet while another is closing. */
-export function SafetySheet({ subject, nickname, onClose, onHidden }: Props): ReactElement {
+export function SafetySheet({ firstStep, onClose, onHidden, ...about }: Props): ReactElement {
+  const { subject } = about;
   const { t } = useTranslation();
-  const [step, setStep] = useState<'menu' | 'block' | 'report'>('menu');
+  const [step, setStep] = useState<'menu' | 'block' | 'report'>(firstStep);
   const hide = useHideOwner(subject, onHidden);
   const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(groundsSchema),
@@ -59,7 +72,7 @@ export function SafetySheet({ subject, nickname, onClose, onHidden }: Props): Re
       />
     </>
   );
-  const name = nickname ? t('safety.named', { nickname }) : t('safety.unnamed');
+  const name = ownerName(t, about);
 
   return (
     <Sheet title={t(`safety.${step}.title`, { name })} onClose={() => void close()} footer={footer}>
