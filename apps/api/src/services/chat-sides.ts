@@ -25,7 +25,7 @@ export function sidesFor(viewer: { id: string | SQLWrapper }): ChatSides {
 }
 
 /** The assignments that change one member's unread count. */
-export function changeUnread(memberId: string | SQL, by: number): Record<'unreadA' | 'unreadB', SQL> {
+export function changeUnread(memberId: SQL, by: number | SQL): Record<'unreadA' | 'unreadB', SQL> {
   return {
     unreadA: sql`${unreadA} + case when ${userA} = ${memberId} then ${by} else 0 end`,
     unreadB: sql`${unreadB} + case when ${userB} = ${memberId} then ${by} else 0 end`,

@@ -1,55 +1,15 @@
 import type { Message, Page, PageQuery } from '@buddy/core';
-import { and, desc, eq, gt, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
-import { publish } from '../db/events';
+import { and, desc, eq, gt, inArray, lt } from 'drizzle-orm';
 import { conversations, messages, type MessageRow } from '../db/schema';
 import { notFound } from '../lib/refusal';
-import { changeUnread, sidesFor } from './chat-sides';
-import { inTransaction, type Context, type Viewer } from './context';
+import { sidesFor } from './chat-sides';
+import type { Context, Viewer } from './context';
 import { openPager } from './paging';
 
 export function toMessage(row: MessageRow): Message {
   const { id, conversationId, seq, senderId, body, clientId } = row;
   const times = { createdAt: row.createdAt.toISOString(), readAt: row.readAt?.toISOString() ?? null };
   return { id, conversationId, seq, senderId, body, clientId, ...times };
-}
-
-/** Marks the other member's messages as read, up to a `seq` or all of them. */
-export function markRead(
-  context: Context,
-  viewer: Viewer,
-  { conversationId, upTo: asked = Infinity }: { conversationId: string; upTo?: number },
-): Promise<void> {
-  const { otherOwner, isShown } = sidesFor(viewer);
-  return inTransaction(context, async ({ db, clock }) => {
-    const [chat] = await db
-      .select({ lastSeq: conversations.lastSeq, writerId: otherOwner })
-      .from(conversations)
-      .where(and(eq(conversations.id, conversationId), isShown))
-      .for('no key update');
-    if (!chat) throw notFound('chat');
-
-    const upTo = Math.min(asked, chat.lastSeq);
-    const read = await db
-      .update(messages)
-      .set({ readAt: clock.now() })
-      .where(
-        and(
-          eq(messages.conversationId, conversationId),
-          isNull(messages.readAt),
-          lte(messages.seq, upTo),
-          sql`${messages.senderId} is distinct from ${viewer.id}`,
-        ),
-      )
-      .returning({ seq: messages.seq });
-    if (read.length === 0) return;
-
-    await db
-      .update(conversations)
-      .set(changeUnread(viewer.id, -read.length))
-      .where(eq(conversations.id, conversationId));
-    const userIds = chat.writerId ? [viewer.id, chat.writerId] : [viewer.id];
-    await publish(db, { type: 'read', conversationId, readerId: viewer.id, upTo, userIds });
-  });
 }
 
 export async function listMessages(

@@ -4,7 +4,7 @@ import { toRefusal } from '../http/failures';
 import { Refusal } from '../lib/refusal';
 import { signInAgain } from '../services/accounts';
 import type { Context } from '../services/context';
-import { markRead } from '../services/messages';
+import { markRead } from '../services/mark-read';
 import { sendMessage } from '../services/send-message';
 import { createFrameBudget } from './frame-budget';
 import type { Peer } from './peer';
