@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Conversation, Page, PageQuery } from '@buddy/core';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 import { conversations, dogs, messages, users, type RequestRow } from '../db/schema';
 import { notFound } from '../lib/refusal';
 import { sidesFor } from './chat-sides';
@@ -8,9 +8,9 @@ import type { Context, Viewer } from './context';
 import { DOG_REF } from './dog-ref';
 import { toMessage } from './messages';
 import { openPager } from './paging';
-import { dogIsShown } from './visibility';
+import { dogIsShown, ownerIsShown } from './visibility';
 
-const { id, lastSeq, lastMessageAt } = conversations;
+const { id, userA, userB, lastSeq, lastMessageAt } = conversations;
 
 /** The hello becomes the first message, which the owner who accepts it has read. */
 export async function openConversation({ db, clock }: Context, request: RequestRow): Promise<void> {
@@ -40,27 +40,33 @@ export async function openConversation({ db, clock }: Context, request: RequestR
   });
 }
 
+/** Each part must pick only chats that the viewer is a member of. */
 async function findConversations(
   { db }: Context,
   viewer: Viewer,
-  wanted: SQL | undefined,
+  parts: (SQL | undefined)[],
   limit: number,
 ): Promise<Conversation[]> {
-  const { otherOwner, otherDog, unread, isShown } = sidesFor(viewer);
-  // The page is cut first, so that the joins cost the same however many chats there are.
-  const chat = db
-    .select({
-      id,
-      lastSeq,
-      lastMessageAt,
-      ownerId: otherOwner.as('other_owner'),
-      dogId: otherDog.as('other_dog'),
-      unread: unread.as('unread'),
-    })
-    .from(conversations)
-    .where(and(wanted, isShown))
-    .orderBy(desc(lastMessageAt), desc(id))
-    .limit(limit)
+  const { otherOwner, otherDog, unread } = sidesFor(viewer);
+  // Each part is cut to a page first, so that the joins cost the same however many chats there are.
+  const chat = parts
+    .map((part) =>
+      db
+        .select({
+          id,
+          lastSeq,
+          lastMessageAt,
+          ownerId: otherOwner.as('other_owner'),
+          dogId: otherDog.as('other_dog'),
+          unread: unread.as('unread'),
+        })
+        .from(conversations)
+        .where(and(part, ownerIsShown(viewer.id, otherOwner)))
+        .orderBy(desc(lastMessageAt), desc(id))
+        .limit(limit)
+        .$dynamic(),
+    )
+    .reduce((all, part) => all.unionAll(part))
     .as('chat');
   const rows = await db
     .select({
@@ -74,7 +80,8 @@ async function findConversations(
     .innerJoin(messages, and(eq(messages.conversationId, chat.id), eq(messages.seq, chat.lastSeq)))
     .leftJoin(users, eq(users.id, chat.ownerId))
     .leftJoin(dogs, and(eq(dogs.id, chat.dogId), dogIsShown(viewer.id)))
-    .orderBy(desc(chat.lastMessageAt), desc(chat.id));
+    .orderBy(desc(chat.lastMessageAt), desc(chat.id))
+    .limit(limit);
   return rows.map(({ message, at, unread, owner, dog }) => ({
     id: message.conversationId,
     owner: owner && { id: owner.id, nickname: owner.nickname ?? '' },
@@ -90,7 +97,8 @@ export async function readConversation(
   viewer: Viewer,
   conversationId: string,
 ): Promise<Conversation> {
-  const [conversation] = await findConversations(context, viewer, eq(id, conversationId), 1);
+  const isMine = and(eq(id, conversationId), or(eq(userA, viewer.id), eq(userB, viewer.id)));
+  const [conversation] = await findConversations(context, viewer, [isMine], 1);
   if (!conversation) throw notFound('chat');
   return conversation;
 }
@@ -102,8 +110,10 @@ export async function listConversations(
 ): Promise<Page<Conversation>> {
   const { after, rowLimit, page } = openPager<[at: string, id: string]>(context, viewer, 'chats', query);
   const wanted = after && sql`(${lastMessageAt}, ${id}) < (${after[0]}, ${after[1]})`;
+  // The viewer is one member or the other, and each has its own index in this order.
+  const parts = [userA, userB].map((member) => and(eq(member, viewer.id), wanted));
   return page(
-    await findConversations(context, viewer, wanted, rowLimit),
+    await findConversations(context, viewer, parts, rowLimit),
     (conversation) => [conversation.lastMessageAt, conversation.id],
     (conversation) => conversation,
   );
