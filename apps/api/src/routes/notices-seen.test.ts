@@ -1,8 +1,8 @@
-import { accountApi, noticesApi } from '@buddy/core';
+import { accountApi, NOTICE_LIMITS, noticesApi, walkEnd } from '@buddy/core';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { blocks, dogs, users } from '../db/schema';
-import { HOUR_MS } from '../lib/clock';
+import { BANDS_PER_DEGREE, blocks, dogs, users } from '../db/schema';
+import { HOUR_MS, MINUTE_MS } from '../lib/clock';
 import { pointAt } from '../testing/factories';
 import { useTestServer, type TestOwner } from '../testing/server';
 import { listedWalks, postWalk } from '../testing/walks';
@@ -26,6 +26,26 @@ test('a notice reaches across the date line', async () => {
   const viewer = await server.addOwner({ home: { lat: -16.8, lng: 179.995 } });
   const { id } = await postWalk(await server.addOwner(), 1, { point: { lat: -16.8, lng: -179.995 } });
   expect(await listedWalks(viewer)).toEqual([id]);
+});
+
+test('notices on both sides of a band’s edge are merged by start time, and counted', async () => {
+  const edge = { lat: 570 / BANDS_PER_DEGREE, lng: 139.7 };
+  const [viewer, poster] = [await server.addOwner({ home: edge }), await server.addOwner()];
+  const ids = [];
+  for (const [nth, bearing] of [0, 180, 0].entries()) {
+    ids.push((await postWalk(poster, 1 + nth, { point: pointAt(2.8, bearing, edge) })).id);
+  }
+  const first = await viewer.call(noticesApi.list, { query: { limit: 2 } });
+  const second = await viewer.call(noticesApi.list, { query: { cursor: first.nextCursor! } });
+  expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(ids);
+  expect(await badge(viewer)).toBe(3);
+});
+
+test('the longest walk is listed until it ends', async () => {
+  const [viewer, poster] = [await server.addOwner(), await server.addOwner()];
+  const walk = await postWalk(poster, 1, { durationMin: NOTICE_LIMITS.maxMinutes });
+  server.clock.advance(walkEnd(walk).getTime() - server.clock.now().getTime() - 5 * MINUTE_MS);
+  for (const owner of [viewer, poster]) expect(await listedWalks(owner)).toEqual([walk.id]);
 });
 
 test('both sections page without gaps through equal start times', async () => {

@@ -1,11 +1,12 @@
-import type { Notice, Page, PageQuery } from '@buddy/core';
-import { and, asc, desc, eq, not, or, sql, type SQL } from 'drizzle-orm';
-import { dogs, notices, users } from '../db/schema';
+import { NOTICE_LIMITS, type Notice, type Page, type PageQuery } from '@buddy/core';
+import { and, asc, desc, eq, gt, not, or, sql, type SQL } from 'drizzle-orm';
+import { bandOf, dogs, notices, users } from '../db/schema';
 import { MINUTE_MS } from '../lib/clock';
 import { notFound } from '../lib/refusal';
 import type { Context, Viewer } from './context';
 import { DOG_REF } from './dog-ref';
 import { openPager } from './paging';
+import { bandsInRange } from './range';
 import { dogIsShown, noticeReaches } from './visibility';
 
 /** A notice is upcoming until it ends or is cancelled, and past from then on. */
@@ -17,43 +18,68 @@ export function isPostedBy(viewer: Viewer): SQL {
   return eq(notices.ownerId, viewer.id);
 }
 
-/** An upcoming notice near the viewer's home, whose dog they may see. The query must join `dogs`. */
-export function isAnnouncedTo(viewer: Viewer, now: Date): SQL {
-  return sql`(${noticeReaches(viewer, now)} and ${dogIsShown(viewer.id)})`;
+/** No walk that began earlier can still be on. It lets an index on the start skip the ones that have ended. */
+function startsLately(now: Date): SQL {
+  return gt(notices.startsAt, new Date(now.getTime() - NOTICE_LIMITS.maxMinutes * MINUTE_MS));
+}
+
+/** Someone else's upcoming notice near the viewer's home, whose dog they may see. */
+function isAnnouncedTo(viewer: Viewer, now: Date): SQL {
+  return sql`(${not(isPostedBy(viewer))} and ${noticeReaches(viewer, now)} and exists (
+    select from ${dogs} where ${dogs.id} = ${notices.dogId} and ${dogIsShown(viewer.id)}
+  ))`;
+}
+
+/** The same, in parts that the index on places gives soonest first. */
+export function announcedByBand(viewer: Viewer, now: Date): SQL[] {
+  return bandsInRange(viewer.homeCell).map(
+    (band) =>
+      sql`(${bandOf(notices.lat)} = ${band} and ${startsLately(now)} and ${isAnnouncedTo(viewer, now)})`,
+  );
 }
 
 async function findNotices(
   { db }: Context,
-  where: SQL | undefined,
+  parts: (SQL | undefined)[],
   limit: number,
   direction = asc,
 ): Promise<Notice[]> {
+  // Each part is cut to a page first, so that a list costs the same however many notices there are.
+  const walk = parts
+    .map((part) =>
+      db
+        .select()
+        .from(notices)
+        .where(part)
+        .orderBy(direction(notices.startsAt), direction(notices.id))
+        .limit(limit)
+        .$dynamic(),
+    )
+    .reduce((all, part) => all.unionAll(part))
+    .as('walk');
+  const { id, ownerId, dogId, startsAt, endsAt, lat, lng, approximate, placeName, note, status, createdAt } =
+    walk;
   const rows = await db
     .select({
-      notice: notices,
+      notice: { id, ownerId, dogId, approximate, placeName, note, status },
+      times: { startsAt, endsAt, createdAt },
+      point: { lat, lng },
       dog: { ...DOG_REF, hasCautions: sql<boolean>`${dogs.cautions} <> ''` },
       nickname: users.nickname,
     })
-    .from(notices)
-    .innerJoin(dogs, eq(dogs.id, notices.dogId))
-    .innerJoin(users, eq(users.id, notices.ownerId))
-    .where(where)
-    .orderBy(direction(notices.startsAt), direction(notices.id))
+    .from(walk)
+    .innerJoin(dogs, eq(dogs.id, dogId))
+    .innerJoin(users, eq(users.id, ownerId))
+    .orderBy(direction(startsAt), direction(id))
     .limit(limit);
-  return rows.map(({ notice, dog, nickname }) => ({
-    id: notice.id,
-    ownerId: notice.ownerId,
+  return rows.map(({ notice, times, point, dog, nickname }) => ({
+    ...notice,
     owner: { id: notice.ownerId, nickname: nickname ?? '' },
-    dogId: dog.id,
     dog,
-    startsAt: notice.startsAt.toISOString(),
-    durationMin: (notice.endsAt.getTime() - notice.startsAt.getTime()) / MINUTE_MS,
-    point: { lat: notice.lat, lng: notice.lng },
-    approximate: notice.approximate,
-    placeName: notice.placeName,
-    note: notice.note,
-    status: notice.status,
-    createdAt: notice.createdAt.toISOString(),
+    point,
+    startsAt: times.startsAt.toISOString(),
+    durationMin: (times.endsAt.getTime() - times.startsAt.getTime()) / MINUTE_MS,
+    createdAt: times.createdAt.toISOString(),
   }));
 }
 
@@ -68,13 +94,13 @@ export async function listNotices(
   const { after, rowLimit, page } = openPager<[startsAt: string, id: string]>(context, viewer, list, query);
   const position = sql`(${notices.startsAt}, ${notices.id})`;
 
-  const upcoming = and(
-    or(and(isPostedBy(viewer), isUpcoming(now)), isAnnouncedTo(viewer, now)),
-    after && sql`${position} > ${after}`,
-  );
+  const upcoming = [
+    and(isPostedBy(viewer), isUpcoming(now), startsLately(now)),
+    ...announcedByBand(viewer, now),
+  ].map((part) => and(part, after && sql`${position} > ${after}`));
   const past = and(isPostedBy(viewer), not(isUpcoming(now)), after && sql`${position} < ${after}`);
   const found = await (section === 'past'
-    ? findNotices(context, past, rowLimit, desc)
+    ? findNotices(context, [past], rowLimit, desc)
     : findNotices(context, upcoming, rowLimit));
   return page(
     found,
@@ -85,7 +111,7 @@ export async function listNotices(
 
 export async function readNotice(context: Context, viewer: Viewer, id: string): Promise<Notice> {
   const visible = or(isPostedBy(viewer), isAnnouncedTo(viewer, context.clock.now()));
-  const [notice] = await findNotices(context, and(eq(notices.id, id), visible), 1);
+  const [notice] = await findNotices(context, [and(eq(notices.id, id), visible)], 1);
   if (!notice) throw notFound('notice');
   return notice;
 }

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -15,6 +15,13 @@ import { dogs } from './dogs';
 import { users } from './users';
 
 export const noticeStatus = pgEnum('notice_status', ['upcoming', 'cancelled']);
+
+/** Bands of latitude are 7 km tall, so a home's range touches at most two. Changing this needs a migration. */
+export const BANDS_PER_DEGREE = 16;
+
+export function bandOf(lat: SQLWrapper): SQL {
+  return sql`floor(${lat} * ${sql.raw(String(BANDS_PER_DEGREE))})`;
+}
 
 export const notices = pgTable(
   'notices',
@@ -44,8 +51,9 @@ export const notices = pgTable(
     index('notices_by_owner').on(notice.ownerId, notice.startsAt, notice.id),
     index('notices_by_dog').on(notice.dogId, notice.endsAt),
     index('notices_by_end').on(notice.endsAt),
+    // In each band by time, so that a list skips the walks that have ended and stops when its page is full.
     index('notices_by_place')
-      .using('gist', sql`point(${notice.lng}, ${notice.lat})`)
+      .on(bandOf(notice.lat), notice.startsAt, notice.id, notice.lng, notice.lat)
       .where(sql`${notice.status} = 'upcoming'`),
   ],
 );
