@@ -1,7 +1,6 @@
 import { dogsApi, helloSchema, requestsApi, type DogProfile, type Hello } from '@buddy/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { isOutage } from '@/lib/api/api-error';
@@ -9,6 +8,7 @@ import { api } from '@/lib/api/client';
 import { keyOf } from '@/lib/cache/queries';
 import { readRequestsAgain } from '@/lib/chat/live-cache';
 import { confirmDiscard, confirmNonCommercial } from '@/lib/confirm/questions';
+import { randomId } from '@/lib/random-id';
 
 interface HelloForm {
   control: Control<Hello>;
@@ -21,7 +21,7 @@ interface HelloForm {
 
 export function useHelloForm(dog: DogProfile, fromDogId: string, onClose: () => void): HelloForm {
   const client = useQueryClient();
-  const [clientId] = useState(randomUUID);
+  const [clientId] = useState(randomId);
   const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(helloSchema),
     defaultValues: { fromDogId, toDogId: dog.id, message: '' },

@@ -1,6 +1,5 @@
 import { noticesApi, type Notice, type NoticeInput } from '@buddy/core';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/lib/api/client';
@@ -8,6 +7,7 @@ import { keyOf } from '@/lib/cache/queries';
 import { confirm } from '@/lib/confirm';
 import { describeError } from '@/lib/i18n/describe-error';
 import { toNoticeInput } from '@/lib/notices/notice-form';
+import { randomId } from '@/lib/random-id';
 import { showToast } from '@/stores/toast';
 
 const LISTS = { queryKey: keyOf(noticesApi.list) };
@@ -15,7 +15,7 @@ const LISTS = { queryKey: keyOf(noticesApi.list) };
 /** Posts a notice, or edits the one with this id. */
 export function useSaveNotice(id: string | undefined): UseMutationResult<Notice, Error, NoticeInput> {
   const client = useQueryClient();
-  const [clientId] = useState(randomUUID);
+  const [clientId] = useState(randomId);
   return useMutation({
     async mutationFn(body: NoticeInput) {
       if (id) return api(noticesApi.update, { params: { id }, body });

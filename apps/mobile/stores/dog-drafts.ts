@@ -1,11 +1,11 @@
 import type { OwnDog } from '@buddy/core';
-import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { isAbandoned } from '@/lib/abandoned';
 import { startingValues, type DogEntries } from '@/lib/dogs/dog-form';
 import { discardLeftovers } from '@/lib/photos/local-files';
 import { alreadyOnDog, hasLapsed, type Omission, type UploadedPhoto } from '@/lib/photos/tray-photo';
+import { randomId } from '@/lib/random-id';
 import { savedAs } from './saved';
 import { onSessionEnd } from './session';
 
@@ -70,7 +70,7 @@ export function openDraft(key: string, dog: OwnDog | undefined, ownDogs: OwnDog[
   if (!draft || wasSaved) {
     return {
       restored: false,
-      clientId: randomUUID(),
+      clientId: randomId(),
       values: startingValues(dog),
       photos: { photos: dog?.photos.map(alreadyOnDog) ?? [], omissions: [] },
       proofs: { photos: [], omissions: [] },

@@ -1,5 +1,4 @@
 import type { PhotoKind } from '@buddy/core';
-import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 import { discardFile } from '@/lib/photos/local-files';
 import { optimizePhoto, type OptimizedPhoto } from '@/lib/photos/optimize';
@@ -8,6 +7,7 @@ import { pickPhotos } from '@/lib/photos/picker';
 import type { PhotoRefusal } from '@/lib/photos/refusal';
 import { hasLapsed, isUnderWay, type Omission, type TrayPhoto } from '@/lib/photos/tray-photo';
 import { uploadPhoto } from '@/lib/photos/upload';
+import { randomId } from '@/lib/random-id';
 
 export interface TrayState {
   photos: TrayPhoto[];
@@ -37,6 +37,7 @@ export function createPhotoTray(kind: PhotoKind, capacity: number, initial: Tray
   const omit = (omission: Omission): void =>
     store.setState(({ omissions }) => ({ omissions: [...omissions, omission] }));
   let closings = 0;
+  let adding = Promise.resolve();
 
   function startJob(id: string): AbortSignal {
     const job = new AbortController();
@@ -77,7 +78,7 @@ export function createPhotoTray(kind: PhotoKind, capacity: number, initial: Tray
   async function takeFrom(queue: PickedFile[]): Promise<void> {
     const picked = queue.shift();
     if (!picked) return;
-    const id = randomUUID();
+    const id = randomId();
     const signal = startJob(id);
     setPhotos([...current(), { id, stage: 'optimizing' }]);
     await optimizePhoto(picked.uri, signal).then(
@@ -89,6 +90,20 @@ export function createPhotoTray(kind: PhotoKind, capacity: number, initial: Tray
         await takeFrom(queue);
       },
     );
+  }
+
+  async function add(source: PhotoSource): Promise<void> {
+    const closingsBefore = closings;
+    const picked = await pickPhotos(source, capacity - current().length).catch(() => 'failed' as const);
+    store.setState({ omissions: [] });
+    if (typeof picked === 'string')
+      return omit({ why: picked === 'denied' ? 'cameraDenied' : 'pickerFailed' });
+
+    const room = closings === closingsBefore ? capacity - current().length : 0;
+    const surplus = [...picked];
+    await Promise.all(Array.from({ length: room }, () => takeFrom(surplus)));
+    for (const { uri } of surplus) discardFile(uri);
+    if (surplus.length > 0) omit({ why: 'tooMany', names: surplus.map(({ name }) => name) });
   }
 
   function retry(id: string): void {
@@ -114,20 +129,7 @@ export function createPhotoTray(kind: PhotoKind, capacity: number, initial: Tray
     remove: (id) => removeWhere((photo) => photo.id === id),
     dismissOmissions: () => store.setState({ omissions: [] }),
 
-    async add(source) {
-      const closingsBefore = closings;
-      const picked = await pickPhotos(source, capacity - current().length).catch(() => 'failed' as const);
-      store.setState({ omissions: [] });
-      if (typeof picked === 'string') {
-        return omit({ why: picked === 'denied' ? 'cameraDenied' : 'pickerFailed' });
-      }
-
-      const room = closings === closingsBefore ? capacity - current().length : 0;
-      const surplus = [...picked];
-      await Promise.all(Array.from({ length: room }, () => takeFrom(surplus)));
-      for (const { uri } of surplus) discardFile(uri);
-      if (surplus.length > 0) omit({ why: 'tooMany', names: surplus.map(({ name }) => name) });
-    },
+    add: (source) => (adding = add(source)),
 
     move(id, index) {
       const moved = current().filter((photo) => photo.id === id);
@@ -143,6 +145,8 @@ export function createPhotoTray(kind: PhotoKind, capacity: number, initial: Tray
         removeWhere(hasLapsed);
       }
       for (const { id } of current()) retry(id);
+      // A phone's picker closes before it hands over its files, which may first have to come from the cloud.
+      await adding;
       await whenIdle();
       const { photos, omissions } = store.getState();
       const nothingLost =

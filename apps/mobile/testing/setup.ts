@@ -14,6 +14,7 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('crypto').randomUUID,
+  getRandomValues: require('crypto').randomFillSync,
 }));
 // The real icon loads its font after the first render, outside of any test's act().
 jest.mock('@expo/vector-icons/Ionicons', () => Object.assign(() => null, { font: {} }));

@@ -1,6 +1,6 @@
 import type { Bytes } from '@buddy/core/bytes';
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { randomId } from '@/lib/random-id';
 
 const OPTIMIZED_FOLDER = 'OptimizedPhotos';
 /** Ours, and those in which the picker, the manipulator and an upload on iOS leave their files. */
@@ -22,7 +22,7 @@ export async function readFile(uri: string, start: number, end: number): Promise
 }
 
 export function keepJpeg(jpeg: Bytes): string {
-  const file = new File(Paths.cache, OPTIMIZED_FOLDER, `${randomUUID()}.jpg`);
+  const file = new File(Paths.cache, OPTIMIZED_FOLDER, `${randomId()}.jpg`);
   file.create({ intermediates: true });
   file.write(jpeg);
   return file.uri;
