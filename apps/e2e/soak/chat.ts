@@ -5,14 +5,14 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { accountApi, chatApi } from '@buddy/core';
+import { chatApi } from '@buddy/core';
 import fc from 'fast-check';
 import type { Environment } from '../../api/src/lib/settings';
 import { signInVerified } from '../../api/src/services/sign-in';
 import { startServer } from '../../api/src/start';
 import { createClient } from '../../api/src/testing/client';
 import { createScratchDatabase, TEST_DATABASE_URL } from '../../api/src/testing/databases';
-import { addDogFor, HOME } from '../../api/src/testing/factories';
+import { onboard } from '../../api/src/testing/factories';
 import { befriend } from '../../api/src/testing/socket';
 import { Phone } from './phone';
 import { startShakyServer, type ShakyServer } from './shaky-server';
@@ -29,17 +29,12 @@ interface Friends {
 
 async function makeFriends(env: Environment): Promise<Friends> {
   const server = await startServer({ mode: 'serve', env });
-  const onboard = async (
-    nickname: string,
-  ): Promise<Friends['owners'][0] & Parameters<typeof befriend>[0]> => {
+  async function signUp(nickname: string): Promise<Friends['owners'][0] & Parameters<typeof befriend>[0]> {
     const { token, user } = await signInVerified(server.context, `${nickname}@example.com`);
-    const client = createClient(server.url, token);
-    await client.call(accountApi.change, { body: { nickname } });
-    await client.call(accountApi.setHome, { body: HOME });
-    return { ...client, accountId: user.id, token, dog: await addDogFor(client) };
-  };
+    return onboard({ ...createClient(server.url, token), accountId: user.id, token }, { nickname });
+  }
   try {
-    const [hana, ken] = [await onboard('hana'), await onboard('ken')];
+    const [hana, ken] = [await signUp('hana'), await signUp('ken')];
     return { owners: [hana, ken], conversationId: await befriend(hana, ken) };
   } finally {
     await server.close();
