@@ -1,10 +1,12 @@
+import { once } from 'node:events';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
 import { accountApi, dogsApi, nearbyApi, photosApi } from '@buddy/core';
 import { sql } from 'drizzle-orm';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { addDogFor } from './testing/factories';
 import { useTestServer } from './testing/server';
 
@@ -63,15 +65,39 @@ test('the OpenAPI document describes the contract', async () => {
 });
 
 test.each([
-  ['application/json', '{"nickname":', 400],
-  ['application/json', '', 400],
-  ['application/json', '{"__proto__":{}}', 400],
-  ['text/xml', '<a/>', 400],
-  ['application/json', JSON.stringify({ nickname: 'x'.repeat(5_000_000) }), 413],
-])('a bad %s body is refused in the usual form, case %#', async (type, body, status) => {
+  ['application/json', '{"nickname":', 400, 'not valid JSON'],
+  ['application/json', '', 400, 'expected object'],
+  ['application/json', '{"__proto__":{}}', 400, 'not valid JSON'],
+  ['application/json', `{"nickname":${'['.repeat(30_000)}${']'.repeat(30_000)}}`, 400, 'nickname: '],
+  ['application/x-www-form-urlencoded', '{}', 400, 'expected application/json'],
+  ['application/json', JSON.stringify({ nickname: 'x'.repeat(5_000_000) }), 413, 'at most 64000 bytes'],
+])('a bad %s body is refused with its cause, case %#', async (type, body, status, cause) => {
   const headers = { authorization: `Bearer ${(await server.signIn()).token}`, 'content-type': type };
   const response = await fetch(`${server.url}/me`, { method: 'PATCH', headers, body });
-  expect([response.status, Object.keys(await response.json())]).toEqual([status, ['code', 'message']]);
+  expect([response.status, await response.json()]).toEqual([
+    status,
+    { code: expect.any(String), message: expect.stringContaining(cause) },
+  ]);
+});
+
+test('an address too long to reach any route is refused in the usual form', async () => {
+  const response = await fetch(`${server.url}/health?${'x'.repeat(17_000)}`);
+  expect([response.status, (await response.json()).code]).toEqual([413, 'too_large']);
+});
+
+test('a JSON body with no end is refused as it arrives, and then cut off', async () => {
+  const call = request(`${server.url}${accountApi.sendCode.path}`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+  });
+  const writing = setInterval(() => call.write(' '.repeat(10_000)), 5);
+  onTestFinished(() => clearInterval(writing));
+  const [response] = await once(
+    call.on('error', () => {}),
+    'response',
+  );
+  expect(response.statusCode).toBe(413);
+  await new Promise((resolve) => call.socket.once('close', resolve));
 });
 
 test('a call that takes no body may still say that it is JSON', async () => {

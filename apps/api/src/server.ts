@@ -2,17 +2,15 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { createApi, guardRoutes } from './http/api';
 import { hangUpOnClose } from './http/closing';
-import { sendFailure } from './http/failures';
+import { sendConnectionFailure, sendFailure } from './http/failures';
 import { serveOpenApi } from './http/openapi';
-import { acceptEmptyJson, cutOffRefusedBodies } from './http/request-bodies';
+import { acceptEmptyJson, cutOffRefusedBodies, JSON_BODY_BYTES } from './http/request-bodies';
 import { addSecurityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
 import { MINUTE_MS } from './lib/clock';
 import { notFound } from './lib/refusal';
 import { FEATURES } from './routes';
 import type { Context } from './services/context';
-
-const JSON_BODY_BYTES = 64_000;
 
 /** The whole server, not yet listening. */
 export async function buildServer(context: Context, webFolder?: string): Promise<FastifyInstance> {
@@ -25,6 +23,7 @@ export async function buildServer(context: Context, webFolder?: string): Promise
     requestTimeout: 5 * MINUTE_MS,
     return503OnClosing: false,
     frameworkErrors: sendFailure,
+    clientErrorHandler: sendConnectionFailure,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

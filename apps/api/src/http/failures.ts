@@ -1,8 +1,11 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { ZodError } from 'zod';
 import { causesOf } from '../lib/log';
 import { Refusal } from '../lib/refusal';
+import { JSON_BODY_BYTES } from './request-bodies';
 
 const MOST_PROBLEMS = 5;
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
@@ -33,7 +36,9 @@ export function toRefusal(error: unknown): Refusal {
   }
 
   const { statusCode = 500, message = '' } = error as Partial<FastifyError>;
-  if (statusCode === 413) return new Refusal('too_large', message);
+  if (statusCode === 413)
+    return new Refusal('too_large', `body: JSON can be at most ${JSON_BODY_BYTES} bytes.`);
+  if (statusCode === 415) return new Refusal('invalid_input', 'content-type: expected application/json.');
   if (statusCode < 500) return new Refusal('invalid_input', message);
 
   const causes = causesOf(error);
@@ -52,4 +57,16 @@ export function sendFailure(error: unknown, request: FastifyRequest, reply: Fast
     request.log.error({ err: error, route: request.routeOptions.url }, 'A call failed');
   }
   return reply.code(status).header('cache-control', 'no-store').send({ code, message });
+}
+
+/** The same form of answer for a request that Node itself turns away, before it reaches any route. */
+export function sendConnectionFailure({ code: cause }: ConnectionError, socket: Socket): void {
+  const { status, code, message } =
+    cause === 'HPE_HEADER_OVERFLOW'
+      ? new Refusal('too_large', 'The address and headers are too long.')
+      : new Refusal('invalid_input', 'The request is not well-formed HTTP, or took too long to arrive.');
+  const body = JSON.stringify({ code, message });
+  const head = `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\nContent-Type: application/json`;
+  if (socket.writable) socket.write(`${head}\r\nContent-Length: ${body.length}\r\n\r\n${body}`);
+  socket.destroy();
 }

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
+export const JSON_BODY_BYTES = 64_000;
 const LINGER_MS = 1000;
 
 /** Some clients name JSON as the type of every call, also of those that have no body. */
