@@ -48,3 +48,24 @@ test('a mail that is turned away is reported, and the log does not say to whom',
   expect(server.logLines.join()).toContain('EENVELOPE');
   expect(server.logLines.join()).not.toContain('gone@');
 });
+
+test('an address is the only thing of the owner’s in a mail, and cannot add a header or a recipient', async () => {
+  const ask = (email) => server.stranger.send(accountApi.sendCode, { body: { email } });
+  inbox.length = 0;
+  for (const email of [
+    'a@example.com\r\nBcc: b@example.com',
+    'a@example.com, b@example.com',
+    '"<b>Hi</b>" <a@example.com>',
+    '🐕@example.com',
+    '\u202ea@example.com',
+  ]) {
+    expect(await (await ask(email)).json()).toEqual({
+      code: 'invalid_input',
+      message: expect.stringMatching(/^email: /),
+    });
+  }
+  await ask("O'Hara+dogs@example.com");
+  expect(inbox).toMatchObject([
+    { to: "o'hara+dogs@example.com", raw: expect.stringContaining('text/plain') },
+  ]);
+});

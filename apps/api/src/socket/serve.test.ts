@@ -7,6 +7,7 @@ import WebSocket from 'ws';
 import { publish } from '../db/events';
 import { conversations, messages, users } from '../db/schema';
 import { DAY_MS, MINUTE_MS } from '../lib/clock';
+import { JUNK } from '../testing/awkward-values';
 import { HOME, pointAt } from '../testing/factories';
 import { useTestServer } from '../testing/server';
 import { befriend, connect, openSocket, sayHello } from '../testing/socket';
@@ -136,10 +137,12 @@ test('a flood is refused until the socket slows down', async () => {
 });
 
 test('no frame breaks the socket, and only an acknowledged one stores a message', async () => {
-  const { hana, id, link } = await friends();
-  const mostly = <T>(good: fc.Arbitrary<T>) => fc.oneof({ weight: 4, arbitrary: good }, fc.jsonValue());
+  const { hana, ken, id, link } = await friends();
+  await (await connect(server.url, ken)).say(id, 'Something to read');
+  const mostly = <T>(good: fc.Arbitrary<T>) => fc.oneof({ weight: 10, arbitrary: good }, fc.jsonValue());
   const nearlyRight = fc.record({
-    type: mostly(fc.constantFrom('message.send', 'message.send', 'read', 'auth', 'message.ack')),
+    type: mostly(fc.constantFrom('message.send', 'message.send', 'read', 'auth', 'ping', 'message.ack')),
+    token: mostly(fc.constant(hana.token)),
     clientId: mostly(fc.uuid()),
     conversationId: mostly(fc.constantFrom(id, id.toUpperCase(), hana.id)),
     body: mostly(fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('\0', '\ud83d', 'x'.repeat(1001)))),
@@ -163,12 +166,30 @@ test('no frame breaks the socket, and only an acknowledged one stores a message'
         if (answer.type === 'message.ack') acknowledged.add(answer.message.id);
         if (answer.type === 'refused') expect(answer.code).not.toBe('internal');
       }
-      expect(await server.db.$count(messages)).toBe(acknowledged.size + 1);
+      expect(await server.db.$count(messages)).toBe(acknowledged.size + 2);
     }),
     { seed: 5, numRuns: 300 },
   );
   expect(acknowledged.size).toBeGreaterThan(5);
-  expect(await server.db.select().from(conversations)).toMatchObject([{ lastSeq: acknowledged.size + 1 }]);
+  expect(await server.db.select().from(conversations)).toMatchObject([{ lastSeq: acknowledged.size + 2 }]);
+  expect(await hana.call(chatApi.read, { params: { id } })).toMatchObject({ unread: 0 });
+});
+
+test('no first frame but a whole token is let in', async () => {
+  const { token } = await server.signIn();
+  const damaged = fc
+    .tuple(fc.nat(token.length - 2), fc.string({ unit: 'binary', minLength: 1 }))
+    .map(([at, text]) => `${token.slice(0, at)}!${text}${token.slice(at + 1)}`);
+  const unsigned = `${Buffer.from('{"alg":"none"}').toString('base64url')}.${token.split('.')[1]}.`;
+  await fc.assert(
+    fc.asyncProperty(fc.oneof(damaged, fc.constantFrom(unsigned, ...JUNK)), async (token) => {
+      const link = await openSocket(server.url);
+      link.send({ type: 'auth', token });
+      expect(await link.closed).toBe(signInEnded);
+      expect(link.frames).toMatchObject([{ code: expect.stringMatching(/^(unauthorized|invalid_input)$/) }]);
+    }),
+    { seed: 5, numRuns: 60 },
+  );
 });
 
 test('unread counts match the messages after any mix of writing and reading', async () => {

@@ -12,7 +12,7 @@ type Input<E extends Endpoint> = Partial<EndpointInput<E>>;
 type AnyInput = { params?: object; query?: object; body?: unknown };
 
 /** What `call` rejects with: `await expect(…).rejects.toMatchObject({ status: 409, code: 'dog_limit' })`. */
-export class FailedCall extends Error {
+class FailedCall extends Error {
   readonly status: number;
   readonly code: Failure['code'];
 
