@@ -14,10 +14,12 @@ import { concerns, isAboutAnother } from './report-queue';
 /** Locks the reported owner first, so that decisions on different reports about them also take turns. */
 async function lockReport(context: Context, moderator: Viewer, id: string): Promise<ReportRow> {
   const which = and(eq(reports.id, id), isAboutAnother(moderator));
-  const [report] = await context.db.select().from(reports).where(which);
+  const [seen] = await context.db.select({ targetUserId: reports.targetUserId }).from(reports).where(which);
+  if (seen?.targetUserId) await lockOwners(context, [seen.targetUserId]);
+  // Read again, since a handled report goes with the account that it is about.
+  const [report] = await context.db.select().from(reports).where(which).for('no key update');
   if (!report) throw notFound('report');
-  if (report.targetUserId) await lockOwners(context, [report.targetUserId]);
-  return onlyRow(await context.db.select().from(reports).where(which).for('no key update'));
+  return report;
 }
 
 /** Makes an owner's status and hidden dogs follow from the decisions that stand, so undoing one keeps the others. */

@@ -1,6 +1,5 @@
 import type { SignedIn } from '@buddy/core';
 import { eq } from 'drizzle-orm';
-import { onlyRow } from '../db/database';
 import { users } from '../db/schema';
 import { Refusal } from '../lib/refusal';
 import { requireActive, toAccount } from './accounts';
@@ -10,7 +9,7 @@ import { issueToken } from './tokens';
 
 export function requirePledge(pledgeAccepted: boolean): void {
   if (!pledgeAccepted) {
-    throw new Refusal('pledge_required', 'pledgeAccepted: the non-commercial pledge must be accepted.');
+    throw new Refusal('pledge_required', 'Please accept the non-commercial pledge.');
   }
 }
 
@@ -24,9 +23,10 @@ export function signInVerified(context: Context, email: string): Promise<SignedI
       .onConflictDoNothing({ target: users.email })
       .returning();
     if (opened) await restoreKeptBlocks(context, opened);
-    const user = requireActive(
-      opened ?? onlyRow(await db.select().from(users).where(eq(users.email, email))),
-    );
+    // Held until the commit. One that was deleted a moment ago makes way for a new one.
+    const [found] = await db.select().from(users).where(eq(users.email, email)).for('key share');
+    if (!found) return signInVerified(context, email);
+    const user = requireActive(found);
     return { token: await issueToken(context, user.id), user: toAccount(context, user) };
   });
 }
