@@ -50,6 +50,7 @@ export const NOTICE_LIMITS = {
   maxMinutes: 180,
   stepMinutes: 15,
   keptDays: 30,
+  savesPerDay: 50,
 } as const;
 
 export const REQUEST_LIMITS = { perDay: 20, daysAfterDecline: 14, daysAfterWithdrawal: 1 } as const;

@@ -1,9 +1,12 @@
 import { boxSchema, geoApi } from '@buddy/core';
 import type { Api } from '../http/api';
 import { placeNameNear, placesInBox, placesNamed } from '../lib/gazetteer';
+import { gazetteerIndex } from '../lib/gazetteer-index';
 import { Refusal } from '../lib/refusal';
 
 export function geoRoutes({ handle }: Api): void {
+  // Now, as building it later would hold up every call and socket.
+  gazetteerIndex();
   handle(geoApi.reverse, async ({ query }) => ({ placeName: placeNameNear(query) }));
   handle(geoApi.places, async ({ query: { q, limit, ...edges } }) => {
     if (q !== undefined) return { items: placesNamed(q, limit), nextCursor: null };

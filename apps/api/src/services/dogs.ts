@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { DOG_LIMITS, type DogInput, type OwnDog, type Page, type PageQuery } from '@buddy/core';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { onlyRow } from '../db/database';
-import { publish } from '../db/events';
-import { dogs, notices, users, type DogRow } from '../db/schema';
+import { dogs, users, type DogRow } from '../db/schema';
 import { notFound, Refusal } from '../lib/refusal';
 import { lockViewer } from './accounts';
 import { inTransaction, type Context, type Viewer } from './context';
 import { attachPhotos, claimPhotos, photosOfDogs, type PhotoChoice } from './dog-photos';
 import { toOwnDog } from './dog-views';
+import { announceOwnerChange } from './owner-change';
 import { openPager } from './paging';
 import { emptyPhotoTrash } from './photo-files';
 import { storedTagKeys } from './tag-keys';
@@ -144,14 +144,9 @@ export function handInProof(
 
 export function removeDog(context: Context, viewer: Viewer, id: string): Promise<OwnDog> {
   return changeOwnDog(context, viewer, id, async (context, dog) => {
-    const { db, clock } = context;
     const removed = await withPhotos(context, dog);
-    const walks = await db
-      .select({ lat: notices.lat, lng: notices.lng })
-      .from(notices)
-      .where(and(eq(notices.dogId, id), eq(notices.status, 'upcoming'), gt(notices.endsAt, clock.now())));
-    for (const point of walks) await publish(db, { type: 'notices-near', point });
-    await db.delete(dogs).where(eq(dogs.id, id));
+    await announceOwnerChange(context, viewer.id);
+    await context.db.delete(dogs).where(eq(dogs.id, id));
     return removed;
   });
 }

@@ -34,7 +34,7 @@ function randomCode(): string {
 }
 
 function codeExpired(): Refusal {
-  return new Refusal('code_expired', 'code: it has expired or been used up. Ask for a new one.');
+  return new Refusal('code_expired', 'That code has expired or been used up. Ask for a new one.');
 }
 
 /** A new code replaces the last, once it has gone out. */
@@ -82,7 +82,8 @@ export async function signInWithCode(
     )
     .returning();
   if (!live) throw codeExpired();
-  if (live.codeHash !== codeHash) throw new Refusal('wrong_code', 'code: that is not the code we sent.');
+  if (live.codeHash !== codeHash)
+    throw new Refusal('wrong_code', 'That isn’t the code we sent. Please check it.');
 
   return inTransaction(context, async (context) => {
     const used = await context.db

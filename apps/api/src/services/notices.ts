@@ -13,7 +13,7 @@ import { isPostedBy, isUpcoming, readNotice } from './notice-lists';
 // Each save alerts the neighbours, and posting then cancelling would otherwise have no end.
 const NOTICE_SAVES: Allowance = {
   name: 'notice saves',
-  max: 50,
+  max: NOTICE_LIMITS.savesPerDay,
   windowMs: DAY_MS,
   code: 'too_often',
   message: 'You have posted or changed a lot of notices today. Please try again tomorrow.',

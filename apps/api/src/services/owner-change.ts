@@ -1,8 +1,12 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { publish } from '../db/events';
 import { conversations, friendRequests, notices } from '../db/schema';
 import type { Context } from './context';
+import { isUpcoming } from './notice-lists';
+
+// An id takes 39 of a payload's 8,000 bytes.
+const IDS_PER_EVENT = 150;
 
 /** Tells everyone who may have this owner on screen to read their requests, chats and notices again. */
 export async function announceOwnerChange({ db, clock }: Context, ownerId: string): Promise<void> {
@@ -14,15 +18,14 @@ export async function announceOwnerChange({ db, clock }: Context, ownerId: strin
     db.select({ id: fromUserId }).from(friendRequests).where(eq(toUserId, ownerId)),
     db.select({ id: toUserId }).from(friendRequests).where(eq(fromUserId, ownerId)),
   );
-  for (const { id } of contacts) {
-    if (id) await publish(db, { type: 'changed', topic: 'requests', userIds: [id] });
+  const userIds = contacts.flatMap(({ id }) => id ?? []);
+  while (userIds.length > 0) {
+    await publish(db, { type: 'changed', topic: 'requests', userIds: userIds.splice(0, IDS_PER_EVENT) });
   }
 
   const walks = await db
     .select({ lat: notices.lat, lng: notices.lng })
     .from(notices)
-    .where(
-      and(eq(notices.ownerId, ownerId), eq(notices.status, 'upcoming'), gt(notices.endsAt, clock.now())),
-    );
+    .where(and(eq(notices.ownerId, ownerId), isUpcoming(clock.now())));
   for (const point of walks) await publish(db, { type: 'notices-near', point });
 }
