@@ -9,9 +9,14 @@ umask 077
 mkdir -p "$(dirname "$target")"
 mkdir "$target" "$target/photos"
 
-# A photo's file never changes. Copying before and after the dump catches those added or removed meanwhile.
-copy_photos() { [ ! -d "$photos" ] || cp -au "$photos/." "$target/photos"; }
+# A saved photo never changes. Copying before and after the dump catches those added or removed meanwhile.
+copy_once() { [ ! -d "$photos" ] || cp -au "$photos/." "$target/photos"; }
+# cp fails when a file is deleted under it. A lasting fault fails every try.
+copy_photos() { copy_once || copy_once || copy_once; }
+started=$(date +%s)
 copy_photos
+# The newest may have been caught half written, so they are left to the second copy.
+find "$target/photos" -type f -newermt "@$((started - 60))" -delete
 pg_dump --format=custom --file="$target/database.partial" "$DATABASE_URL"
 copy_photos
 mv "$target/database.partial" "$target/database.dump"
