@@ -11,6 +11,9 @@ export interface CellInRange {
   metres: number;
 }
 
+/** Neighbouring cells of one row, which have consecutive keys. */
+export type CellRun = [first: number, last: number];
+
 function rowLatitude(row: number): number {
   return ((row + 0.5) * 180) / ROWS - 90;
 }
@@ -23,14 +26,10 @@ function wrap(column: number, columns: number): number {
   return ((column % columns) + columns) % columns;
 }
 
-function columnAt(lng: number, columns: number): number {
-  return Math.floor(((lng + 180) / 360) * columns);
-}
-
 export function cellAt({ lat, lng }: Point): number {
   const row = Math.min(ROWS - 1, Math.floor(((lat + 90) / 180) * ROWS));
   const columns = columnsIn(row);
-  return row * ROW_STRIDE + wrap(columnAt(lng, columns), columns);
+  return row * ROW_STRIDE + wrap(Math.floor(((lng + 180) / 360) * columns), columns);
 }
 
 export function cellCentre(cell: number): Point {
@@ -46,27 +45,51 @@ export function metresBetweenCells(from: number, to: number): number {
   return metresBetween(cellCentre(from), cellCentre(to));
 }
 
-/** Every cell whose centre is within the radius of this one's, by distance and then by key. */
-export function cellsInRange(home: number, radiusM: number = NEARBY_LIMITS.radiusM): CellInRange[] {
-  const radians = radiusM / EARTH_RADIUS_M;
-  const rowsInRadius = Math.ceil((radians / Math.PI) * ROWS);
-  const centre = cellCentre(home);
-  const homeRow = Math.floor(home / ROW_STRIDE);
-  const reach = Math.sin(radians) / Math.cos(centre.lat * RADIANS_PER_DEGREE);
-  // A circle that holds a pole spans every longitude.
-  const halfSpan = reach >= 1 ? 180 : Math.asin(reach) / RADIANS_PER_DEGREE;
-  const lastRow = Math.min(ROWS - 1, homeRow + rowsInRadius);
+function haversine(degrees: number): number {
+  return Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
+}
 
-  const found: CellInRange[] = [];
+/** The cells whose centres are within the radius of this one's: a run for each row, or two across the date line. */
+export function runsInRange(home: number, radiusM: number = NEARBY_LIMITS.radiusM): CellRun[] {
+  // A micrometre short, so that rounding never lets in a cell that `metresBetween` puts outside.
+  const radius = (radiusM - 1e-6) / EARTH_RADIUS_M / RADIANS_PER_DEGREE;
+  const rowsInRadius = Math.floor((radius / 180) * ROWS);
+  const homeRow = Math.floor(home / ROW_STRIDE);
+  const lastRow = Math.min(ROWS - 1, homeRow + rowsInRadius);
+  const { lat, lng } = cellCentre(home);
+
+  const runs: CellRun[] = [];
   for (let row = Math.max(0, homeRow - rowsInRadius); row <= lastRow; row++) {
+    // The great-circle formula, solved for the longitude at which this row leaves the circle.
+    const narrowing = Math.cos(lat * RADIANS_PER_DEGREE) * Math.cos(rowLatitude(row) * RADIANS_PER_DEGREE);
+    const reach = (haversine(radius) - haversine(rowLatitude(row) - lat)) / narrowing;
+    const halfSpan = (2 * Math.asin(Math.sqrt(Math.min(1, reach)))) / RADIANS_PER_DEGREE;
     const columns = columnsIn(row);
-    const first = columnAt(centre.lng - halfSpan, columns);
-    const last = Math.min(columnAt(centre.lng + halfSpan, columns), first + columns - 1);
-    for (let column = first; column <= last; column++) {
-      const cell = row * ROW_STRIDE + wrap(column, columns);
-      const metres = metresBetween(centre, cellCentre(cell));
-      if (metres < radiusM) found.push({ cell, metres });
+    const west = Math.ceil(((lng - halfSpan + 180) / 360) * columns - 0.5);
+    const east = Math.floor(((lng + halfSpan + 180) / 360) * columns - 0.5);
+    if (east < west) continue;
+
+    const start = row * ROW_STRIDE;
+    const first = start + wrap(west, columns);
+    const last = start + wrap(Math.min(east, west + columns - 1), columns);
+    if (first <= last) runs.push([first, last]);
+    else runs.push([start, last], [first, start + columns - 1]);
+  }
+  return runs;
+}
+
+export function nearestFirst(a: CellInRange, b: CellInRange): number {
+  return a.metres - b.metres || a.cell - b.cell;
+}
+
+/** The same cells one by one, by distance and then by key. */
+export function cellsInRange(home: number, radiusM?: number): CellInRange[] {
+  const centre = cellCentre(home);
+  const found: CellInRange[] = [];
+  for (const [first, last] of runsInRange(home, radiusM)) {
+    for (let cell = first; cell <= last; cell++) {
+      found.push({ cell, metres: metresBetween(centre, cellCentre(cell)) });
     }
   }
-  return found.sort((a, b) => a.metres - b.metres || a.cell - b.cell);
+  return found.sort(nearestFirst);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DOG_LIMITS, type DogInput, type OwnDog, type Page, type PageQuery } from '@buddy/core';
+import { DOG_LIMITS, tagKey, type DogInput, type OwnDog, type Page, type PageQuery } from '@buddy/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { onlyRow } from '../db/database';
 import { dogs, users, type DogRow } from '../db/schema';
@@ -11,7 +11,6 @@ import { toOwnDog } from './dog-views';
 import { announceOwnerChange } from './owner-change';
 import { openPager } from './paging';
 import { emptyPhotoTrash } from './photo-files';
-import { storedTagKeys } from './tag-keys';
 
 async function withPhotos(context: Context, dog: DogRow): Promise<OwnDog> {
   return toOwnDog(dog, await photosOfDogs(context, [dog.id]));
@@ -98,7 +97,7 @@ export function addDog(
         ownerId: owner.id,
         cell: owner.homeCell,
         mainPhoto: await claimPhotos(context, viewer, choice),
-        tagKeys: storedTagKeys(profile.tags),
+        tagKeys: profile.tags.map(tagKey),
         createdAt: clock.now(),
       })
       .returning();
@@ -121,7 +120,7 @@ export function editDog(
     // The proof was checked against this name and year.
     const anotherDog = profile.name !== dog.name || profile.birthYear !== dog.birthYear;
     const proof = anotherDog && dog.proofStatus === 'verified' ? awaitingCheck(context) : {};
-    return saveDog(context, id, { ...profile, ...proof, mainPhoto, tagKeys: storedTagKeys(profile.tags) });
+    return saveDog(context, id, { ...profile, ...proof, mainPhoto, tagKeys: profile.tags.map(tagKey) });
   });
 }
 

@@ -30,7 +30,6 @@ export const walkPace = pgEnum('walk_pace', WALK_PACES);
 export const walkLength = pgEnum('walk_length', WALK_LENGTHS);
 export const proofStatus = pgEnum('proof_status', PROOF_STATUSES);
 
-/** Nearby's covering indexes are written by hand in the migrations, since Drizzle cannot declare INCLUDE. */
 export const dogs = pgTable(
   'dogs',
   {
@@ -81,12 +80,21 @@ export const dogs = pgTable(
 
 export type DogRow = typeof dogs.$inferSelect;
 
-/** A row for each tag of each dog, kept by a trigger. It lets a tag filter skip the dogs that lack the tag. */
-export const dogTags = pgTable('dog_tags', {
-  tagHash: integer().notNull(),
+/**
+ * What Nearby reads, kept by a trigger: each dog once under the hash 0, and once under each tag's. The
+ * trigger and the covering index are written by hand in the migrations, since Drizzle can declare neither.
+ */
+export const listings = pgTable('listings', {
+  tagHash: bigint({ mode: 'bigint' }).notNull(),
   cell: bigint({ mode: 'number' }).notNull(),
-  dogId: uuid().notNull(),
+  id: uuid().notNull(),
   size: dogSize().notNull(),
   walkPace: walkPace().notNull(),
   walkLength: walkLength().notNull(),
+  hidden: boolean().notNull(),
+  ownerStatus: userStatus().notNull(),
+  ownerId: uuid().notNull(),
+  tags: text().array().notNull(),
+  /** A `ListedCard`, already written as JSON. */
+  card: text().notNull(),
 });
