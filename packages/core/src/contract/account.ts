@@ -24,7 +24,7 @@ const alertTogglesSchema = z.object({
 });
 
 /** An owner as they see themselves. Others get `ownerSchema`. */
-export const accountSchema = z.object({
+const accountSchema = z.object({
   id: idSchema,
   email: z.string(),
   nickname: z.string().nullable(),
@@ -40,16 +40,16 @@ export const accountSchema = z.object({
 });
 export type Account = z.infer<typeof accountSchema>;
 
-export const accountChangeSchema = alertTogglesSchema.extend({ nickname: nicknameSchema }).partial();
+const accountChangeSchema = alertTogglesSchema.extend({ nickname: nicknameSchema }).partial();
 export type AccountChange = z.infer<typeof accountChangeSchema>;
 
 export const signedInSchema = z.object({ token: z.string(), user: accountSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
-export const badgesSchema = z.object({ requests: z.int(), messages: z.int(), notices: z.int() });
+const badgesSchema = z.object({ requests: z.int(), messages: z.int(), notices: z.int() });
 export type Badges = z.infer<typeof badgesSchema>;
 
-export const serverInfoSchema = z.object({
+const serverInfoSchema = z.object({
   /** How sign-in codes reach people: by email, in the server's terminal, or always 000000. */
   codeDelivery: z.enum(['email', 'terminal', 'demo']),
   contactEmail: z.string().nullable(),

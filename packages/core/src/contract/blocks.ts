@@ -4,7 +4,7 @@ import type { Endpoints } from './endpoint';
 
 const userRefSchema = z.object({ userId: idSchema });
 
-export const blockedOwnerSchema = userRefSchema.extend({ nickname: z.string(), createdAt: timeSchema });
+const blockedOwnerSchema = userRefSchema.extend({ nickname: z.string(), createdAt: timeSchema });
 export type BlockedOwner = z.infer<typeof blockedOwnerSchema>;
 
 export const blocksApi = {

@@ -18,7 +18,7 @@ import type { Endpoints } from './endpoint';
 export const messageBodySchema = paragraphSchema(TEXT_LIMITS.message);
 const seqSchema = z.int32().min(0);
 
-export const messageSchema = z.object({
+const messageSchema = z.object({
   id: idSchema,
   conversationId: idSchema,
   seq: seqSchema,
@@ -31,7 +31,7 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-export const conversationSchema = z.object({
+const conversationSchema = z.object({
   id: idSchema,
   /** Null once the other owner has deleted their account, which closes the chat. */
   owner: ownerSchema.nullable(),

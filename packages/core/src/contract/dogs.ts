@@ -33,8 +33,6 @@ export const PERSONALITIES = [
 ] as const;
 
 export type DogSize = (typeof DOG_SIZES)[number];
-export type WalkPace = (typeof WALK_PACES)[number];
-export type WalkLength = (typeof WALK_LENGTHS)[number];
 export type ProofStatus = (typeof PROOF_STATUSES)[number];
 export type Personality = (typeof PERSONALITIES)[number];
 
@@ -97,7 +95,7 @@ export const dogFactsSchema = z.object({
 });
 
 /** A dog as its owner sees it. */
-export const ownDogSchema = dogFactsSchema.extend({
+const ownDogSchema = dogFactsSchema.extend({
   ownerId: idSchema,
   proofStatus: z.enum(PROOF_STATUSES),
   proof: photoSchema.nullable(),
@@ -111,7 +109,7 @@ export const ownDogSchema = dogFactsSchema.extend({
 export type OwnDog = z.infer<typeof ownDogSchema>;
 
 /** Where the viewer stands with a dog's owner. */
-export const standingSchema = z.discriminatedUnion('state', [
+const standingSchema = z.discriminatedUnion('state', [
   z.object({ state: z.literal('own') }),
   z.object({ state: z.literal('none') }),
   z.object({ state: z.literal('sent'), requestId: idSchema }),
@@ -122,7 +120,7 @@ export const standingSchema = z.discriminatedUnion('state', [
 export type Standing = z.infer<typeof standingSchema>;
 
 /** A dog as neighbours see it. */
-export const dogProfileSchema = dogFactsSchema.extend({
+const dogProfileSchema = dogFactsSchema.extend({
   distanceKm: z.number().nullable(),
   verified: z.boolean(),
   verifiedAt: timeSchema.nullable(),

@@ -11,7 +11,7 @@ import {
 } from './common';
 import type { Endpoints } from './endpoint';
 
-export const placeSchema = pointSchema.extend({ name: z.string(), region: z.string() });
+const placeSchema = pointSchema.extend({ name: z.string(), region: z.string() });
 export type Place = z.infer<typeof placeSchema>;
 
 export const PLACE_NAME_RADIUS_M = 3000;

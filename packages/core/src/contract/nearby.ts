@@ -6,7 +6,7 @@ import { DOG_SIZES, dogRefSchema, WALK_LENGTHS, WALK_PACES } from './dogs';
 import type { Endpoints } from './endpoint';
 
 /** A dog passes with any of the sizes, paces and lengths, and all of the tags. */
-export const nearbyFiltersSchema = z.object({
+const nearbyFiltersSchema = z.object({
   size: repeatable(z.enum(DOG_SIZES), DOG_SIZES.length),
   pace: repeatable(z.enum(WALK_PACES), WALK_PACES.length),
   length: repeatable(z.enum(WALK_LENGTHS), WALK_LENGTHS.length),
@@ -14,7 +14,7 @@ export const nearbyFiltersSchema = z.object({
 });
 export type NearbyFilters = z.output<typeof nearbyFiltersSchema>;
 
-export const nearbyDogSchema = dogRefSchema.extend({
+const nearbyDogSchema = dogRefSchema.extend({
   ownerId: idSchema,
   size: z.enum(DOG_SIZES),
   birthYear: z.int(),
@@ -24,7 +24,7 @@ export const nearbyDogSchema = dogRefSchema.extend({
 });
 export type NearbyDog = z.infer<typeof nearbyDogSchema>;
 
-export const nearbySummarySchema = z.object({
+const nearbySummarySchema = z.object({
   count: z.int(),
   tags: z.array(z.object({ tag: z.string(), count: z.int() })),
 });

@@ -30,7 +30,7 @@ export const noticeInputSchema = z.object({
 });
 export type NoticeInput = z.output<typeof noticeInputSchema>;
 
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
   id: idSchema,
   ownerId: idSchema,
   owner: ownerSchema,

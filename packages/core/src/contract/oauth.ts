@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { signedInSchema } from './account';
 import type { Endpoints } from './endpoint';
 
-export const oauthSignInSchema = z.object({
+const oauthSignInSchema = z.object({
   provider: z.enum(['apple', 'google']),
   idToken: z.string().min(1).max(8000),
   /** The text whose SHA-256, in hex, the app gave to the provider. Apple's tokens need it. */

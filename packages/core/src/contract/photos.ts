@@ -3,7 +3,7 @@ import { clientIdSchema } from './common';
 import type { Endpoints } from './endpoint';
 
 export const objectKeySchema = z.string().regex(/^[\w-]{16,64}$/);
-export const photoKindSchema = z.enum(['profile', 'proof']);
+const photoKindSchema = z.enum(['profile', 'proof']);
 export type PhotoKind = z.infer<typeof photoKindSchema>;
 
 /** Enough to show a photo: where it is, and a blurred stand-in while it loads. */

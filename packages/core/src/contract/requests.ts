@@ -20,7 +20,7 @@ export const helloSchema = z.object({
 });
 export type Hello = z.infer<typeof helloSchema>;
 
-export const friendRequestSchema = z.object({
+const friendRequestSchema = z.object({
   id: idSchema,
   fromUserId: idSchema,
   toUserId: idSchema,
