@@ -5,5 +5,7 @@ export default defineConfig({
     globalSetup: './src/testing/global-setup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // The default of a second is too little for an event to cross a busy machine.
+    expect: { poll: { timeout: 30_000 } },
   },
 });

@@ -43,7 +43,7 @@ describe.runIf(TEST_DATABASE_URL)('on a PostgreSQL server', () => {
         sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() order by pid = pg_backend_pid()`,
       )
       .catch(() => {});
-    await expect.poll(() => server.events, { timeout: 30_000 }).toContainEqual({ type: 'gap' });
+    await expect.poll(() => server.events).toContainEqual({ type: 'gap' });
     await hana.call(accountApi.setHome, { body: pointAt(1) });
     await publish(server.db, { type: 'account-closed', userId: hana.id });
     await expect.poll(() => server.events.at(-1).type).toBe('account-closed');

@@ -2,7 +2,7 @@ import { chatApi, dogsApi, noticesApi, photosApi } from '@buddy/core';
 import { expect, test } from 'vitest';
 import { createClient } from '../testing/client';
 import { addDogFor, makeJpeg } from '../testing/factories';
-import { run, scratchSite, signUp } from '../testing/site';
+import { run, scratchSite, enrolOwner } from '../testing/site';
 import { befriend, connect } from '../testing/socket';
 import { postWalk } from '../testing/walks';
 
@@ -28,7 +28,10 @@ test(
   async () => {
     const env = await scratchSite();
     const first = run([], env);
-    const [hana, ken] = [await signUp(first, 'hana@example.com'), await signUp(first, 'ken@example.com')];
+    const [hana, ken] = [
+      await enrolOwner(first, 'hana@example.com'),
+      await enrolOwner(first, 'ken@example.com'),
+    ];
     const id = await befriend(hana, ken);
     const link = await connect(await first.url(), hana);
     link.socket.on('error', () => {});

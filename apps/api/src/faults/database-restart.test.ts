@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { postgresPrograms, startCluster } from '../testing/cluster';
 import { TEST_DATABASE_URL } from '../testing/databases';
 import { addDogFor, HOME } from '../testing/factories';
-import { run, scratchFolder, signUp } from '../testing/site';
+import { run, scratchFolder, enrolOwner } from '../testing/site';
 import { befriend, connect } from '../testing/socket';
 
 // More than the pool holds, so that a connection lost for good on each failure would show.
@@ -18,7 +18,10 @@ test.runIf(TEST_DATABASE_URL)(
     onTestFinished(cluster.remove);
     const server = run([], { DATA_DIR: await scratchFolder(), DATABASE_URL: cluster.url });
     const url = await server.url();
-    const [hana, ken] = [await signUp(server, 'hana@example.com'), await signUp(server, 'ken@example.com')];
+    const [hana, ken] = [
+      await enrolOwner(server, 'hana@example.com'),
+      await enrolOwner(server, 'ken@example.com'),
+    ];
     const id = await befriend(hana, ken);
     const dogs = [hana.dog];
     const rush = () =>

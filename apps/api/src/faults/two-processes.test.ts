@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createClient } from '../testing/client';
 import { TEST_DATABASE_URL } from '../testing/databases';
 import { pointAt } from '../testing/factories';
-import { run, scratchSite, signUp } from '../testing/site';
+import { run, scratchSite, enrolOwner } from '../testing/site';
 import { befriend, connect } from '../testing/socket';
 
 async function successes(count, attempt) {
@@ -20,8 +20,8 @@ test.runIf(TEST_DATABASE_URL)(
     const [one, other] = [run([], env), run([], env)];
     const urls = await Promise.all([one.url(), other.url()]);
     const [hana, ken] = await Promise.all([
-      signUp(one, 'hana@example.com'),
-      signUp(other, 'ken@example.com'),
+      enrolOwner(one, 'hana@example.com'),
+      enrolOwner(other, 'ken@example.com'),
     ]);
 
     const { photos } = await ken.call(dogsApi.profile, { params: { id: hana.dog.id } });

@@ -48,7 +48,7 @@ test.each([
   socket.write(sent);
   holdTimers();
   await app.close();
-  await expect.poll(() => socket.destroyed, { timeout: 30_000 }).toBe(true);
+  await expect.poll(() => socket.destroyed).toBe(true);
 });
 
 test('closing gives up on a call whose body never ends', async () => {

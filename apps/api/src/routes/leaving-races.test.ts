@@ -18,9 +18,7 @@ describe.runIf(TEST_DATABASE_URL)('a call that meets a deletion under way', () =
     await inTransaction(server.context, async (context) => {
       await context.db.select().from(users).where(eq(users.id, id)).for('update');
       outcome = call().catch((error) => error);
-      await expect
-        .poll(async () => (await server.db.execute(waiting)).rows, { timeout: 30_000 })
-        .toHaveLength(1);
+      await expect.poll(async () => (await server.db.execute(waiting)).rows).toHaveLength(1);
       await deleteAccount(context, id);
     });
     return outcome;

@@ -31,7 +31,7 @@ export function run(args: string[], env?: Environment) {
 }
 
 /** Signs up with the code that a server process prints, and goes through onboarding. */
-export async function signUp(server: ReturnType<typeof run>, email: string) {
+export async function enrolOwner(server: ReturnType<typeof run>, email: string) {
   const url = await server.url();
   const stranger = createClient(url);
   await stranger.call(accountApi.sendCode, { body: { email } });
