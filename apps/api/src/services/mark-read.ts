@@ -62,7 +62,10 @@ function prepareMarker(db: Db): Marker {
       .where(and(isThisChat, sql`exists (select from ${marked})`))
       .returning({ announced: notification(event).as('announced') }),
   );
-  return db.with(chat, marked, counted).select({ id: chat.id }).from(chat).prepare('mark_read');
+  // Commits that notify take turns, each waiting for the disk, so marks would hold up messages. Without the wait,
+  // a crash of the database can at worst make its last messages unread again.
+  const unflushed = sql`set_config('synchronous_commit', 'off', true)`;
+  return db.with(chat, marked, counted).select({ unflushed }).from(chat).prepare('mark_read');
 }
 
 const marker = preparedOnce(prepareMarker);
