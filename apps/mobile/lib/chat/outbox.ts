@@ -1,7 +1,7 @@
 import { failureSchema, type Failure } from '@buddy/core';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { isAbandoned } from '@/lib/abandoned';
+import { isAbandoned } from '../abandoned';
 
 const EVERY_OUTBOX = 'outbox:';
 
