@@ -1,9 +1,8 @@
 import { photosApi, type PhotoRef } from '@buddy/core';
 import { Image, type ImageProps } from 'expo-image';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { usePhotoSource } from '@/hooks/use-photo-source';
 import { endpointUrl } from '@/lib/api/client';
-import { bearer } from '@/lib/api/credentials';
-import { useSession } from '@/stores/session';
 import { usePalette } from '@/theme/styles';
 
 interface Props extends Pick<ImageProps, 'style' | 'contentFit'> {
@@ -23,13 +22,9 @@ export function StoredPhoto({
   style,
 }: Props): ReactElement {
   const { objectKey: key, thumbhash } = photo;
-  const token = useSession((session) => session.token);
   const { fill } = usePalette();
-  // In a browser, expo-image fetches again whenever this is a new object.
-  const source = useMemo(() => {
-    const query = variant === 'card' ? { size: variant } : {};
-    return { uri: endpointUrl(photosApi.download, { params: { key }, query }), headers: bearer(token) };
-  }, [key, variant, token]);
+  const query = variant === 'card' ? { size: variant } : {};
+  const source = usePhotoSource(endpointUrl(photosApi.download, { params: { key }, query }));
   return (
     <Image
       source={source}
