@@ -49,8 +49,8 @@ test('acceptance 7: an accepted hello opens a chat, and a message arrives within
 
   await write(a, 'Park at <b>six</b>?');
   await expect(bubble(b, 'Hana: Park at <b>six</b>?')).toBeVisible({ timeout: 3000 });
-  await expect(shown(a, /· Sent$/)).toBeHidden();
-  await expect(shown(a, /· Read$/)).toBeVisible();
+  await expect(bubble(a, 'You: Park at <b>six</b>?')).toBeVisible();
+  await expect(shown(a, /· (Sent|Read)$|^Sending/)).toHaveText([/· Read$/]);
   expect(await seriousViolations(a)).toEqual([]);
 });
 
@@ -181,14 +181,24 @@ test('alerts follow their toggles, while badges always show', async ({
   await expect(button(b, 'Accept')).toBeVisible();
   expect(await shown(b, 'A neighbour said hello').count()).toBe(0);
 
-  await (await connect(server.url, hana)).say(id, 'Are you out?');
-  await expect(b.getByRole('tab', { name: 'Chats, 2 new' })).toBeVisible();
+  const link = await connect(server.url, hana);
+  await link.say(id, 'Are you out?');
   await button(b, 'Open').click();
   await expect(bubble(b, 'Hana: Are you out?')).toBeVisible();
   await expect.poll(() => ken.call(accountApi.badges)).toMatchObject({ messages: 0 });
+
+  await b.goBack();
+  await expect(b.getByRole('tab', { name: 'Chats, 1 new' })).toBeVisible();
+  await link.say(id, 'Still there?');
+  await expect(b.getByRole('tab', { name: 'Chats, 2 new' })).toBeVisible();
 });
 
-test('older messages load on scrolling up', async ({ server, openAs, hana, ken }) => {
+test('older messages load on scrolling up, and the page holds them oldest first', async ({
+  server,
+  openAs,
+  hana,
+  ken,
+}) => {
   const id = await befriend(hana, ken);
   const link = await connect(server.url, hana);
   for (let number = 1; number <= 70; number++) await link.say(id, `Message ${number}`);
@@ -200,6 +210,8 @@ test('older messages load on scrolling up', async ({ server, openAs, hana, ken }
     await b.mouse.wheel(0, -800);
     await expect(bubble(b, 'Hana: Hi!')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [100] });
+  const numbered = Array.from({ length: 70 }, (_, index) => `Message ${index + 1}`);
+  await expect(b.getByRole('log').getByRole('group')).toHaveText(['Hi!', ...numbered]);
   await write(b, 'Caught up');
   await expect(bubble(b, 'You: Caught up')).toBeInViewport();
 });
