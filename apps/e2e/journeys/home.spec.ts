@@ -58,10 +58,14 @@ test('taps close in from the whole world before they place a pin', async ({ serv
   const page = await openAs(owner);
   await button(page, 'Pick on the map').click();
   const lagos = mapOn(page).getByText('Lagos', { exact: true });
+  const scale = mapOn(page).getByText(/^\d+ k?m$/);
   for (let taps = 0; taps < 5; taps++) {
     await expect(pinOn(page)).toBeHidden();
     const { x, y, width } = (await lagos.boundingBox())!;
+    const before = await scale.innerText();
     await page.touchscreen.tap(x + width / 2, y - 3);
+    // The label is measured again only once the map has moved.
+    await expect(scale.filter({ hasNotText: new RegExp(`^${before}$`) }).or(pinOn(page))).toBeVisible();
   }
   await button(page, 'Set as my home area').click();
   await expect(shown(page, 'Step 3 of 3')).toBeVisible();

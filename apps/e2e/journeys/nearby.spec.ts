@@ -48,17 +48,20 @@ test('every dog is met once while scrolling, and coming back keeps the place', a
   // A dog leaves a page that is already read, which would shift a list paged by offset.
   await nearest.call(dogsApi.remove, { params: { id: nearest.dog.id } });
 
-  const list = page.getByTestId('nearby-list');
   const met = new Set();
-  await expect(async () => {
+  while (true) {
     const names = await cardNames(page);
     expect(new Set(names).size).toBe(names.length);
     names.forEach((name) => met.add(name));
-    await list.evaluate((element) => element.scrollBy(0, 500));
-    await expect(shown(page, 'That’s everyone within 3 km.')).toBeInViewport({ timeout: 50 });
-  }).toPass({ intervals: [50] });
-  (await cardNames(page)).forEach((name) => met.add(name));
-  met.delete('Dog 0');
+    met.delete('Dog 0');
+    if (met.size >= 99) break;
+    // Never past the last card that was counted, so a slow render cannot make one go by unseen.
+    await cardOf(page, names.at(-1)).evaluate((card) => card.scrollIntoView());
+    await expect.poll(async () => (await cardNames(page)).at(-1)).not.toBe(names.at(-1));
+  }
+  const end = shown(page, 'That’s everyone within 3 km.');
+  await end.scrollIntoViewIfNeeded();
+  await expect(end).toBeInViewport();
   expect(met.size).toBe(99);
   expect(await cards(page).count()).toBeLessThan(25);
   expect(photoRequests.filter((url) => !url.endsWith('?size=card'))).toEqual([]);

@@ -32,8 +32,12 @@ test('each switch saves its own alert, and goes back when offline', async ({ add
   const toggle = (name: string) => page.getByRole('switch', { name });
   await expect(shown(page, 'Nothing arrives while it is closed.')).toBeVisible();
 
-  await toggle('Friend requests').click();
-  await toggle('Walk notices nearby').click();
+  for (const name of ['Friend requests', 'Walk notices nearby']) {
+    // Going offline before a reply has landed would undo its switch.
+    const saved = page.waitForEvent('requestfinished', (request) => request.method() === 'PATCH');
+    await toggle(name).click();
+    await saved;
+  }
   await expect
     .poll(() => owner.call(accountApi.read))
     .toMatchObject({ notifyRequests: false, notifyChat: true, notifyNotices: false });

@@ -27,10 +27,12 @@ test('a token that no longer works leads to Welcome, and leaves nothing cached',
 }) => {
   const owner = await addOwner();
   const page = await openAs(owner, { at: 'me' });
-  await expect(shown(page, 'Hana')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Hana');
 
+  // An open app would hear of it on its socket, and a reload would then clear the message.
+  await page.goto('about:blank');
   await owner.call(accountApi.signOut);
-  await page.reload();
+  await page.goto('./me');
   await expect(shown(page, 'Your sign-in has ended.')).toBeVisible();
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Hana');
 });
