@@ -50,7 +50,7 @@ export function useDecide(
     async onSettled(_reply, error) {
       if (error && !failedWith(error, 'already_handled', 'proof_changed', 'not_found')) return;
       await client.invalidateQueries();
-      showToast(error ? describeError(error) : t(`safety.moderation.${action}.done`));
+      showToast(error ? describeError(error) : t(`moderation.${action}.done`));
       onOver();
     },
   });

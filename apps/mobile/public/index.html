@@ -16,6 +16,15 @@
         overflow: hidden;
       }
 
+      /* Japanese otherwise breaks in the middle of a word, and leaves one character on a line. */
+      html:lang(ja) {
+        word-break: auto-phrase;
+      }
+      /* A form focuses its first invalid field, whose label and error should come into view with it. */
+      input,
+      textarea {
+        scroll-margin-block: 48px 112px;
+      }
       /*
        * React Navigation takes a covered screen out of the layout, where its lists measure nothing and lose
        * their place. It leaves an inactive tab reachable by keyboard. Both should be laid out but unseen.

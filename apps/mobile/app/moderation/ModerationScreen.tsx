@@ -5,6 +5,6 @@ import { useScreenTitle } from '@/hooks/use-screen-title';
 
 export function ModerationScreen(): ReactElement {
   const { t } = useTranslation();
-  useScreenTitle(t('safety.moderation.title'));
+  useScreenTitle(t('moderation.title'));
   return <ConsoleView />;
 }

@@ -36,7 +36,7 @@ export function TabNavigator(): ReactElement {
           title: tab,
           tabBarAccessibilityLabel: count > 0 ? t('common.tabWithNews', { tab, count }) : tab,
           tabBarBadge: count > 99 ? '99+' : count || undefined,
-          tabBarBadgeStyle: { color: colors.onAccent, fontWeight: '600' },
+          tabBarBadgeStyle: { end: -10, color: colors.onAccent, fontWeight: '600' },
           tabBarInactiveTintColor: colors.secondary,
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },

@@ -1,11 +1,10 @@
 import type { Notice } from '@buddy/core';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddDogFirst } from '@/components/dog-editor/AddDogFirst';
 import { NoticeEditorForm } from '@/components/notices/NoticeEditorForm';
 import { NoticeGone } from '@/components/notices/NoticeGone';
-import { Button } from '@/components/ui/Button';
-import { PendingView, StateView } from '@/components/ui/StateView';
+import { PendingView } from '@/components/ui/StateView';
 import { useAccount } from '@/hooks/use-account';
 import { useMyDogs } from '@/hooks/use-my-dogs';
 import { useNotice } from '@/hooks/use-notices';
@@ -14,17 +13,12 @@ import { showToast } from '@/stores/toast';
 
 function EditorOnceDogsLoad({ notice, onSaved }: { notice?: Notice; onSaved: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
   const query = useMyDogs();
   if (!query.data) return <PendingView query={query} />;
 
   const dogs = query.data.filter(({ hidden }) => !hidden);
   if (dogs.length > 0) return <NoticeEditorForm dogs={dogs} notice={notice} onSaved={onSaved} />;
-  return (
-    <StateView icon="paw" title={t('walks.editor.noDog')} body={t('walks.editor.noDogBody')}>
-      <Button label={t('walks.editor.addDog')} onPress={() => navigate('DogEditor')} />
-    </StateView>
-  );
+  return <AddDogFirst why={t('walks.editor.noDog')} />;
 }
 
 function EditorOnceNoticeLoads({ id, onSaved }: { id: string; onSaved: () => void }): ReactElement {

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { NicknameStep } from '@/components/auth/NicknameStep';
 import { DogEditorForm } from '@/components/dog-editor/DogEditorForm';
 import { HomePicker } from '@/components/home/HomePicker';
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { signOut } from '@/hooks/sign-out';
+import { BackButton } from '@/components/ui/BackButton';
 import { useAccount } from '@/hooks/use-account';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { keyOf } from '@/lib/cache/queries';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
@@ -25,16 +24,13 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const account = useAccount();
   const [revisited, setRevisited] = useState<number | null>(null);
   const step = revisited ?? firstUnfinishedStep(account);
+  useAndroidBack(step > 1, () => setRevisited(step - 1));
 
   useLayoutEffect(() => {
     navigation.setOptions({
       title: t('auth.step', { step, steps: STEPS }),
-      headerLeft: () =>
-        step > 1 && (
-          <IconButton icon="chevron-back" label={t('common.back')} onPress={() => setRevisited(step - 1)} />
-        ),
-      headerRight: () =>
-        step === 1 && <Button compact kind="plain" label={t('common.signOut')} onPress={signOut} />,
+      // Anything but null would still get a button's place, which iOS draws.
+      headerLeft: () => (step > 1 ? <BackButton onPress={() => setRevisited(step - 1)} /> : null),
     });
   }, [navigation, step, t]);
 
@@ -45,5 +41,5 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
 
   if (step === 1) return <NicknameStep onSaved={moveOn} />;
   if (step === 2) return <HomePicker onSaved={moveOn} />;
-  return <DogEditorForm onSaved={finish} />;
+  return <DogEditorForm heading={t('auth.dogTitle')} onSaved={finish} />;
 }

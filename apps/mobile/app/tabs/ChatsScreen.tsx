@@ -1,8 +1,8 @@
-import { chatApi, requestsApi } from '@buddy/core';
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { chatApi, requestsApi, type Conversation } from '@buddy/core';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChatRow } from '@/components/chat/ChatRow';
@@ -50,6 +50,8 @@ export function ChatsScreen(): ReactElement {
   const incoming = useRequests('incoming');
   const outgoing = useRequests('outgoing');
   const refresh = useMutation({ mutationFn: () => readRequestsAgain(client) });
+  const list = useRef<FlashListRef<Conversation>>(null);
+  useScrollToTop(list);
   useRefreshOnFocus(chatApi.list);
   useRefreshOnFocus(requestsApi.list);
 
@@ -83,6 +85,7 @@ export function ChatsScreen(): ReactElement {
     <TabFrame title={t('common.tabs.Chats')}>
       <StaleBanner query={banner} style={styles.banner} />
       <FlashList
+        ref={list}
         data={rows}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (

@@ -21,7 +21,7 @@ export function MeScreen(): ReactElement {
         <RowGroup>
           <Row icon="settings-outline" label={t('me.settings')} onPress={() => navigate('Settings')} />
           {role === 'moderator' && (
-            <Row icon="shield-outline" label={t('me.moderation')} onPress={() => navigate('Moderation')} />
+            <Row icon="shield-outline" label={t('moderation.title')} onPress={() => navigate('Moderation')} />
           )}
         </RowGroup>
       </Page>

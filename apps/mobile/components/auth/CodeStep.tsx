@@ -7,6 +7,7 @@ import { FailureCallout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useSendCode, useVerifyCode } from '@/hooks/use-email-sign-in';
 import { useServerInfo } from '@/hooks/use-server-info';
 import { describeError } from '@/lib/i18n/describe-error';
@@ -20,6 +21,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
   const resend = useSendCode();
   const [typed, setTyped] = useState('');
   const [malformed, setMalformed] = useState(false);
+  useAndroidBack(true, onBack);
 
   const verifyIfComplete = (text: string): boolean => {
     const code = signInCodeSchema.safeParse(text);

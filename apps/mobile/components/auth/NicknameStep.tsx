@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DeleteAccountSheet } from '@/components/settings/DeleteAccountSheet';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { signOut } from '@/hooks/sign-out';
 import { useNicknameForm } from '@/hooks/use-nickname-form';
 import { sizes } from '@/theme/tokens';
 import { NicknameField } from './NicknameField';
@@ -21,17 +22,21 @@ export function NicknameStep({ onSaved }: { onSaved: () => void }): ReactElement
       </Text>
       <NicknameField form={form} />
       {/* Settings is out of reach until there is a dog, and leaving must not depend on adding one. */}
-      <Touchable onPress={() => setDeleting(true)} style={styles.leave}>
-        <Text variant="footnote" tone="secondary" style={styles.link}>
-          {t('settings.deletion.instead')}
-        </Text>
-      </Touchable>
+      <View style={styles.exits}>
+        <Button compact kind="plain" label={t('common.signOut')} onPress={signOut} />
+        <Touchable onPress={() => setDeleting(true)} style={styles.leave}>
+          <Text variant="footnote" tone="secondary" style={styles.link}>
+            {t('settings.deletion.instead')}
+          </Text>
+        </Touchable>
+      </View>
       {deleting && <DeleteAccountSheet onClose={() => setDeleting(false)} />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  leave: { minHeight: sizes.target, alignSelf: 'center', justifyContent: 'center', marginTop: 'auto' },
+  exits: { alignItems: 'center', marginTop: 'auto' },
+  leave: { minHeight: sizes.target, justifyContent: 'center' },
   link: { textDecorationLine: 'underline' },
 });

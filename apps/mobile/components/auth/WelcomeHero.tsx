@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import icon from '@/assets/splash.png';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/theme/styles';
 import { space } from '@/theme/tokens';
 
 export function WelcomeHero(): ReactElement {
@@ -11,7 +12,7 @@ export function WelcomeHero(): ReactElement {
   return (
     <View style={styles.hero}>
       <Image source={icon} accessibilityLabel="" style={styles.icon} />
-      <Text role="heading" variant="largeTitle" centered>
+      <Text role="heading" variant={useCramped() ? 'title' : 'largeTitle'} centered>
         {t('common.appName')}
       </Text>
       <Text tone="secondary" centered>

@@ -32,7 +32,12 @@ export function Bubble({ line, name, now }: Props): ReactElement {
         accessible
         role="group"
         aria-label={mine ? t('chat.list.you', { body }) : t('chat.says', { name, body })}
-        style={[styles.bubble, delivered && styles.delivered, unsent && styles.unsent]}
+        style={[
+          styles.bubble,
+          delivered && styles.delivered,
+          unsent && styles.unsent,
+          unsent?.failure && styles.failed,
+        ]}
       >
         <Text selectable tone={delivered ? 'onAccent' : 'text'}>
           {body}
@@ -67,4 +72,5 @@ const useStyles = makeStyles((colors) => ({
     outlineStyle: 'solid',
     outlineColor: colors.accent,
   },
+  failed: { backgroundColor: colors.dangerSoft, outlineColor: colors.danger },
 }));

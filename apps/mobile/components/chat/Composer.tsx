@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { GROWING_INPUT } from '@/components/ui/growing-input';
 import { IconButton } from '@/components/ui/IconButton';
 import { BottomBar } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +12,6 @@ import { setChatDraft, useChatDrafts } from '@/stores/chat-drafts';
 import { showToast } from '@/stores/toast';
 import { makeStyles, usePalette } from '@/theme/styles';
 import { corners, fonts, sizes, space } from '@/theme/tokens';
-import { GROWING_INPUT } from './growing-input';
 
 const { max } = TEXT_LIMITS.message;
 const COUNT_FROM = max * 0.9;
@@ -86,5 +86,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: corners.sheet,
     fontSize: fonts.body.fontSize,
     color: colors.text,
+    outlineColor: colors.accent,
   },
 }));

@@ -1,14 +1,14 @@
 import { TEXT_LIMITS, type DogProfile, type OwnDog } from '@buddy/core';
-import { useNavigation } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AddDogFirst } from '@/components/dog-editor/AddDogFirst';
 import { Button } from '@/components/ui/Button';
 import { Callout, FailureCallout } from '@/components/ui/Callout';
 import { ChooseOne } from '@/components/ui/Choices';
 import { Sheet } from '@/components/ui/Sheet';
-import { PendingView, StateView } from '@/components/ui/StateView';
+import { PendingView } from '@/components/ui/StateView';
 import { FormTextField } from '@/components/ui/TextField';
 import { useHelloForm } from '@/hooks/use-hello-form';
 import { useOnline } from '@/hooks/use-online';
@@ -62,20 +62,13 @@ function HelloForm({ dog, myDogs, onClose }: Props<[OwnDog, ...OwnDog[]]>): Reac
 
 export function HelloSheet({ dog, myDogs, onClose }: Props<UseInfiniteQueryResult<OwnDog[]>>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [first, ...others] = myDogs.data?.filter(({ hidden }) => !hidden) ?? [];
   if (first) return <HelloForm dog={dog} myDogs={[first, ...others]} onClose={onClose} />;
 
-  const addDog = (): void => {
-    onClose();
-    navigation.navigate('DogEditor');
-  };
   return (
     <Sheet title={t('chat.hello.title', { name: dog.name })} onClose={onClose}>
       {myDogs.data ? (
-        <StateView icon="paw-outline" title={t('chat.hello.noDog')} body={t('chat.hello.noDogBody')}>
-          <Button label={t('chat.hello.addDog')} onPress={addDog} />
-        </StateView>
+        <AddDogFirst why={t('chat.hello.noDog')} onLeave={onClose} />
       ) : (
         <PendingView query={myDogs} />
       )}

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { FieldProblem } from '@/components/ui/FieldFrame';
 import { Page } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
 import { useDogEditor, type DogEditorOptions } from '@/hooks/use-dog-editor';
 import { space } from '@/theme/tokens';
 import { BasicsSection } from './BasicsSection';
@@ -16,10 +17,13 @@ import { ProofSection } from './ProofSection';
 import { ScrollToView } from './Reveal';
 
 /** Adds a dog, or edits `dog`. It fills the screen below a header. */
-export function DogEditorForm(props: DogEditorOptions): ReactElement {
-  const { dog } = props;
+export function DogEditorForm({
+  heading,
+  ...options
+}: DogEditorOptions & { heading?: string }): ReactElement {
+  const { dog } = options;
   const { t } = useTranslation();
-  const { control, photos, proofs, restored, activity, problem, save, remove } = useDogEditor(props);
+  const { control, photos, proofs, restored, activity, problem, save, remove } = useDogEditor(options);
   const { errors, submitCount } = useFormState({ control });
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -45,6 +49,11 @@ export function DogEditorForm(props: DogEditorOptions): ReactElement {
     <Page scrollRef={scroller} footer={footer}>
       <ScrollToView value={scrollTo}>
         <View ref={content} style={styles.content}>
+          {heading ? (
+            <Text role="heading" variant="title">
+              {heading}
+            </Text>
+          ) : null}
           {restored && <Callout icon="time-outline" text={t('editor.restored')} />}
           {dog?.hidden && <HiddenCallout dog={dog} />}
           <PhotosSection control={control} tray={photos} />

@@ -21,7 +21,7 @@ export function MyDogRow({ dog }: { dog: OwnDog }): ReactElement {
   const { id: dogId, name, proofStatus, proofNote } = dog;
   return (
     <View style={styles.row}>
-      <View style={styles.line}>
+      <View style={[styles.line, styles.buttons]}>
         <Touchable
           aria-label={`${t('editor.editTitle', { name })}, ${t(`editor.proof.status.${proofStatus}`)}`}
           onPress={() => navigate('DogEditor', { dogId })}
@@ -51,6 +51,7 @@ export function MyDogRow({ dog }: { dog: OwnDog }): ReactElement {
 const styles = StyleSheet.create({
   row: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  buttons: { gap: space.sm, marginRight: -space.sm },
   grow: { flex: 1 },
   text: { gap: space.xs },
 });

@@ -43,10 +43,7 @@ interface Props {
 /** Cautions come first, so that they are on screen before anyone says hello. */
 export function ProfileSections({ dog, onOpenDog }: Props): ReactElement {
   const { t } = useTranslation();
-  const walkStyle = [
-    t('nearby.paceFilter', { pace: t(`dog.pace.${dog.walkPace}`) }),
-    t('nearby.lengthFilter', { length: t(`dog.length.${dog.walkLength}`) }),
-  ];
+  const walkStyle = [t(`dog.pacePhrase.${dog.walkPace}`), t(`dog.lengthPhrase.${dog.walkLength}`)];
   return (
     <>
       {dog.cautions ? <Callout tone="caution" title={t('dog.field.cautions')} text={dog.cautions} /> : null}

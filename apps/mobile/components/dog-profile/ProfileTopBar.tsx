@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '@/components/ui/IconButton';
+import { BackButton } from '@/components/ui/BackButton';
 import { Text } from '@/components/ui/Text';
 import { makeStyles } from '@/theme/styles';
 import { sizes, space } from '@/theme/tokens';
@@ -20,7 +19,6 @@ interface Props {
 
 /** Back and the menu float over the photo, and gain a solid bar as the photo scrolls away. */
 export function ProfileTopBar({ name, scrolled, photoHeight, menu }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { goBack } = useNavigation();
   const { top } = useSafeAreaInsets();
@@ -36,7 +34,7 @@ export function ProfileTopBar({ name, scrolled, photoHeight, menu }: Props): Rea
           {name}
         </Text>
       </Animated.View>
-      <IconButton look="overPhoto" icon="chevron-back" label={t('common.back')} onPress={goBack} />
+      <BackButton look="overPhoto" onPress={goBack} />
       {menu}
     </View>
   );

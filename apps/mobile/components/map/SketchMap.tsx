@@ -15,6 +15,8 @@ import { SketchLabels } from './SketchLabels';
 import { SketchPin } from './SketchPin';
 
 const TAP_SLOP = 8;
+// People also press and hold to drop a pin, and a tap gives up after half a second.
+const LONGEST_PRESS_MS = 60_000;
 const HOME_MARK = 28;
 
 interface Props extends SurfaceProps {
@@ -50,6 +52,7 @@ function SizedSketch({
     .withTestId('map-tap')
     .runOnJS(true)
     .maxDistance(TAP_SLOP)
+    .maxDuration(LONGEST_PRESS_MS)
     .onEnd((touch, finished) => finished && onTap?.(pointAt(touch, camera, size)));
 
   return (

@@ -48,7 +48,12 @@ export function TownSearch({ onChosen }: { onChosen: (place: Place) => void }): 
           )}
         </View>
         {text.trim() !== '' && (
-          <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.results}>
+          <ScrollView
+            nestedScrollEnabled
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            style={styles.results}
+          >
             {places?.map((place) => (
               <Row
                 key={`${place.name} ${place.lat} ${place.lng}`}
@@ -88,6 +93,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: corners.row,
     fontSize: fonts.body.fontSize,
     color: colors.text,
+    outlineColor: colors.accent,
   },
   results: { flexGrow: 0, borderTopWidth: 1, borderTopColor: colors.separator },
   note: { padding: space.lg },

@@ -21,12 +21,12 @@ export function Console(): ReactElement {
   const proofs = useProofQueue(handled, queue === 'proofs');
 
   const empty = handled ? (
-    <StateView icon="archive-outline" title={t('safety.moderation.empty.handled')} />
+    <StateView icon="archive-outline" title={t('moderation.empty.handled')} />
   ) : (
     <StateView
       icon="checkmark-done"
-      title={t(`safety.moderation.empty.${queue}`)}
-      body={t('safety.moderation.empty.body')}
+      title={t(`moderation.empty.${queue}`)}
+      body={t('moderation.empty.body')}
     />
   );
   const list = { empty, idOf: ({ id }: { id: string }) => id };
@@ -34,12 +34,12 @@ export function Console(): ReactElement {
   return (
     <>
       <View style={styles.bar}>
-        <View role="radiogroup" aria-label={t('safety.moderation.queue')} style={styles.queues}>
+        <View role="radiogroup" aria-label={t('moderation.queue')} style={styles.queues}>
           {QUEUES.map((name) => (
             <Chip
               key={name}
               role="radio"
-              label={t(`safety.moderation.queues.${name}`)}
+              label={t(`moderation.queues.${name}`)}
               selected={name === queue}
               onPress={() => setQueue(name)}
             />
@@ -47,7 +47,7 @@ export function Console(): ReactElement {
         </View>
         <Chip
           role="checkbox"
-          label={t('safety.moderation.showHandled')}
+          label={t('moderation.showHandled')}
           selected={handled}
           onPress={() => setHandled(!handled)}
         />

@@ -16,7 +16,7 @@ export function ConsoleShortcut({ children }: { children: ReactNode }): ReactEle
           compact
           kind="plain"
           icon="shield-outline"
-          label={t('safety.moderation.invitation')}
+          label={t('moderation.invitation')}
           onPress={() => navigate('Moderation')}
         />
       )}

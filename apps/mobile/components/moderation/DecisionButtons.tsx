@@ -25,7 +25,7 @@ export function DecisionButtons({ decisions, onPick }: Props): ReactElement | nu
           key={decision.action}
           compact
           kind={isPenalty(decision.action) ? 'destructive' : 'secondary'}
-          label={t(`safety.moderation.${decision.action}.label`)}
+          label={t(`moderation.${decision.action}.label`)}
           onPress={() => onPick(decision)}
           style={styles.button}
         />

@@ -35,27 +35,27 @@ export function DecisionSheet({
 
   return (
     <Sheet
-      title={t(`safety.moderation.${action}.title`, { name })}
+      title={t(`moderation.${action}.title`, { name })}
       onClose={() => void close()}
       footer={
         <>
           <FailureCallout error={decide.error} />
           <Button
             kind={isPenalty(action) ? 'destructive' : 'primary'}
-            label={t(`safety.moderation.${action}.label`)}
+            label={t(`moderation.${action}.label`)}
             busy={decide.isPending}
             onPress={() => void submit()}
           />
         </>
       }
     >
-      <Text>{t(`safety.moderation.${action}.effect`, { name })}</Text>
+      <Text>{t(`moderation.${action}.effect`, { name })}</Text>
       {action !== 'undo' && (
         <FormTextField
           control={control}
           name="note"
-          label={t(ownerReadsNote ? 'safety.moderation.noteForOwner' : 'safety.moderation.noteForModerators')}
-          hint={t('safety.moderation.noteHint')}
+          label={t(ownerReadsNote ? 'moderation.noteForOwner' : 'moderation.noteForModerators')}
+          hint={t('moderation.noteHint')}
           limit={TEXT_LIMITS.moderatorNote}
           multiline
         />

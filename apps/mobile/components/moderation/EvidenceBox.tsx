@@ -16,7 +16,7 @@ export function EvidenceBox({ evidence }: { evidence: Evidence }): ReactElement 
 
   const lines = [
     ...messages.map(({ byReporter, body, createdAt }) => ({
-      label: t(byReporter ? 'safety.moderation.byReporter' : 'safety.moderation.byTarget', {
+      label: t(byReporter ? 'moderation.byReporter' : 'moderation.byTarget', {
         time: timestamp(createdAt),
       }),
       text: body,
@@ -24,15 +24,15 @@ export function EvidenceBox({ evidence }: { evidence: Evidence }): ReactElement 
     ...(notice
       ? [
           {
-            label: t('safety.moderation.notice', { time: timestamp(notice.startsAt) }),
+            label: t('moderation.notice', { time: timestamp(notice.startsAt) }),
             text: notice.placeName,
           },
-          { label: t('safety.moderation.noticeNote'), text: notice.note },
+          { label: t('moderation.noticeNote'), text: notice.note },
         ]
       : []),
-    { label: t('safety.moderation.nickname'), text: nickname },
+    { label: t('moderation.nickname'), text: nickname },
     ...dogs.flatMap((dog) => [
-      { label: t('safety.moderation.dog'), text: dog.name },
+      { label: t('moderation.dog'), text: dog.name },
       { label: t('dog.field.tags'), text: dog.tags.join(', ') },
       { label: t('dog.field.personality'), text: dog.personalityNote },
       { label: t('dog.field.walkStyle'), text: dog.walkPreference },
@@ -44,7 +44,7 @@ export function EvidenceBox({ evidence }: { evidence: Evidence }): ReactElement 
   return (
     <View style={styles.box}>
       <Text variant="section" tone="secondary">
-        {t('safety.moderation.evidence')}
+        {t('moderation.evidence')}
       </Text>
       {lines.map((line, index) => line.text !== '' && <Labelled key={index} {...line} />)}
     </View>

@@ -9,8 +9,8 @@ export function History({ actions }: { actions: RecordedAction[] }): ReactElemen
   const { t } = useTranslation();
   const timestamp = useTimestamp();
   return actions.map(({ action, note, moderatorEmail, createdAt }) => {
-    const who = moderatorEmail ?? t('safety.moderation.deletedAccount');
-    const label = [t(`safety.moderation.${action}.done`), who, timestamp(createdAt)].join(' · ');
+    const who = moderatorEmail ?? t('moderation.deletedAccount');
+    const label = [t(`moderation.${action}.done`), who, timestamp(createdAt)].join(' · ');
     return <Labelled key={action} label={label} text={note} />;
   });
 }

@@ -39,7 +39,7 @@ export function ProofCard({
   const timestamp = useTimestamp();
   const { dog, owner, proof, history, createdAt } = entry;
   const facts = [
-    t('safety.moderation.born', { year: dog.birthYear }),
+    t('moderation.born', { year: dog.birthYear }),
     t(`dog.sex.${dog.sex}`),
     t(`dog.size.${dog.size}`),
   ];
@@ -59,13 +59,11 @@ export function ProofCard({
       </View>
       <Labelled label={t('dog.owner')} text={owner.nickname} />
       {proof ? (
-        <ProofPicture proof={proof} label={t('safety.moderation.proofOf', { name: dog.name })} />
+        <ProofPicture proof={proof} label={t('moderation.proofOf', { name: dog.name })} />
       ) : (
-        <Callout tone="secondary" text={t('safety.moderation.proofReplaced')} />
+        <Callout tone="secondary" text={t('moderation.proofReplaced')} />
       )}
-      {history.length === 0 && (
-        <Labelled label={t('safety.moderation.waitingSince')} text={timestamp(createdAt)} />
-      )}
+      {history.length === 0 && <Labelled label={t('moderation.waitingSince')} text={timestamp(createdAt)} />}
       <History actions={history} />
       <DecisionButtons decisions={decisionsOn(entry)} onPick={onPick} />
     </Card>

@@ -32,7 +32,7 @@ export function ProofPicture({ proof, label }: { proof: Photo; label: string }):
         compact
         kind="plain"
         icon={enlarged ? 'contract-outline' : 'expand-outline'}
-        label={t(enlarged ? 'safety.moderation.shrink' : 'safety.moderation.enlarge')}
+        label={t(enlarged ? 'moderation.shrink' : 'moderation.enlarge')}
         onPress={() => setEnlarged(!enlarged)}
       />
     </View>

@@ -45,7 +45,7 @@ export function ReportCard({
   const timestamp = useTimestamp();
   const { reason, detail, reporter, target, evidence, dogs } = report;
   const nameOf = (owner: QueuedReport['reporter']): string =>
-    owner ? owner.nickname || t('safety.moderation.noNickname') : t('safety.moderation.deletedAccount');
+    owner ? owner.nickname || t('moderation.noNickname') : t('moderation.deletedAccount');
 
   return (
     <Card role="article">
@@ -55,29 +55,29 @@ export function ReportCard({
           tone={reason === 'commercial' ? 'caution' : 'secondary'}
         />
         {target && target.timesReported > 1 && (
-          <Pill label={t('safety.moderation.timesReported', { times: target.timesReported })} />
+          <Pill label={t('moderation.timesReported', { times: target.timesReported })} />
         )}
-        {target?.suspended && <Pill label={t('safety.moderation.suspended')} tone="danger" />}
+        {target?.suspended && <Pill label={t('moderation.suspended')} tone="danger" />}
       </Wrap>
       <Text role="heading" variant="title">
         {nameOf(target)}
       </Text>
       <History actions={report.history} />
       <Labelled
-        label={t('safety.moderation.byReporter', { time: timestamp(report.createdAt) })}
+        label={t('moderation.byReporter', { time: timestamp(report.createdAt) })}
         text={nameOf(reporter)}
       />
-      {detail ? <Labelled label={t('safety.moderation.detail')} text={detail} /> : null}
+      {detail ? <Labelled label={t('moderation.detail')} text={detail} /> : null}
       {evidence ? (
         <EvidenceBox evidence={evidence} />
       ) : (
-        <Callout tone="secondary" text={t('safety.moderation.evidenceErased')} />
+        <Callout tone="secondary" text={t('moderation.evidenceErased')} />
       )}
       {dogs.map(({ id, name, hidden, photos }) => (
         <View key={id} style={styles.dog}>
           <Wrap>
             <Text variant="subheadStrong">{name}</Text>
-            {hidden && <Pill label={t('safety.moderation.hidden')} tone="danger" />}
+            {hidden && <Pill label={t('moderation.hidden')} tone="danger" />}
           </Wrap>
           <Wrap>
             {photos.map((photo, index) => (

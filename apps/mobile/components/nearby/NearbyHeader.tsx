@@ -17,16 +17,8 @@ type ActiveFilter = [kind: keyof NearbyFilters, value: string, label: string];
 function activeFilters(t: TFunction, { size, pace, length, tag }: NearbyFilters): ActiveFilter[] {
   return [
     ...size.map((value): ActiveFilter => ['size', value, t(`dog.size.${value}`)]),
-    ...pace.map((value): ActiveFilter => [
-      'pace',
-      value,
-      t('nearby.paceFilter', { pace: t(`dog.pace.${value}`) }),
-    ]),
-    ...length.map((value): ActiveFilter => [
-      'length',
-      value,
-      t('nearby.lengthFilter', { length: t(`dog.length.${value}`) }),
-    ]),
+    ...pace.map((value): ActiveFilter => ['pace', value, t(`dog.pacePhrase.${value}`)]),
+    ...length.map((value): ActiveFilter => ['length', value, t(`dog.lengthPhrase.${value}`)]),
     ...tag.map((value): ActiveFilter => ['tag', value, `#${value}`]),
   ];
 }

@@ -30,7 +30,8 @@ export function StartPicker({ label, value, earliest, latest, onChange }: StartP
           borderRadius: corners.row,
           outlineOffset: -2,
           background: 'none',
-          font: `${fonts.body.fontSize}px -apple-system, "Segoe UI", Roboto, sans-serif`,
+          // The field cannot wrap, so large text would cut off the time.
+          font: `min(${fonts.body.fontSize}px, 6vw) -apple-system, "Segoe UI", Roboto, sans-serif`,
           color: usePalette().text,
           colorScheme: useScheme(),
         }}

@@ -65,12 +65,14 @@ export function PhotoTile({ tray, photo, index, isLast, cardText }: Props): Reac
               />
             </>
           )}
-          <IconButton
-            icon="arrow-down"
-            label={t('editor.photos.later', named)}
-            disabled={isLast}
-            onPress={() => tray.move(id, index + 1)}
-          />
+          {!(isMain && isLast) && (
+            <IconButton
+              icon="arrow-down"
+              label={t('editor.photos.later', named)}
+              disabled={isLast}
+              onPress={() => tray.move(id, index + 1)}
+            />
+          )}
           <IconButton
             icon="trash-outline"
             label={t('editor.photos.remove', named)}

@@ -55,6 +55,8 @@ const useStyles = makeStyles((colors) => ({
     width: '100%',
     maxWidth: 340,
     flexGrow: 0,
+    borderWidth: 1,
+    borderColor: colors.separator,
     borderRadius: corners.sheet,
     backgroundColor: colors.card,
   },

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '@/theme/styles';
 import { corners, sizes, space } from '@/theme/tokens';
 import { IconButton } from './IconButton';
-import { BottomBar } from './Page';
+import { BottomBar, useHomeBarRoom } from './Page';
 import { Text } from './Text';
 
 interface Props {
@@ -20,6 +20,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const homeBarRoom = useHomeBarRoom();
   return (
     <Modal
       transparent
@@ -29,7 +30,11 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: top + space.xl }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-homeBarRoom}
+        style={[styles.backdrop, { paddingTop: top + space.xl }]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View onAccessibilityEscape={onClose} style={styles.sheet}>
           <View style={styles.header}>
@@ -62,6 +67,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   content: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs },
 }));

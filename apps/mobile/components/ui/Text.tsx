@@ -25,6 +25,7 @@ export function Text({ variant = 'body', tone = 'text', centered, style, ...rest
   const color = usePalette()[tone];
   return (
     <NativeText
+      lineBreakStrategyIOS="standard"
       {...rest}
       style={[styles.text, variants[variant], { color }, centered && styles.centered, style]}
     />

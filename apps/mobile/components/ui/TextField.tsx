@@ -5,6 +5,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { makeStyles, usePalette } from '@/theme/styles';
 import { corners, fonts, sizes, space } from '@/theme/tokens';
 import { FieldFrame } from './FieldFrame';
+import { GROWING_INPUT } from './growing-input';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
@@ -30,8 +31,15 @@ export function TextField({ label, hint, error, limit, style, ...input }: Props)
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.secondary}
+        // iOS brings a field out from under the keyboard only if the field does not scroll by itself.
+        scrollEnabled={false}
         {...input}
-        style={[styles.input, input.multiline && styles.multiline, Boolean(error) && styles.invalid, style]}
+        style={[
+          styles.input,
+          input.multiline && [styles.multiline, GROWING_INPUT.style],
+          Boolean(error) && styles.invalid,
+          style,
+        ]}
       />
     </FieldFrame>
   );
@@ -78,5 +86,5 @@ const useStyles = makeStyles((colors) => ({
     outlineColor: colors.accent,
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 }));

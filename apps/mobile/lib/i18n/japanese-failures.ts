@@ -23,7 +23,7 @@ export const JAPANESE_FAILURES: Record<ErrorCode, string> = {
   request_wait: 'もう一度あいさつできるまで、しばらくお待ちください。',
   request_answered: 'このリクエストは、すでに返事待ちではありません。',
   already_friends: 'この飼い主さんとは、すでにチャットできます。',
-  chat_closed: 'このチャットには送信できません。',
+  chat_closed: 'このチャットは終了しています。',
   already_handled: 'すでに対応済みです。',
   proof_changed: '証明書が差し替えられました。新しいものを確認してください。',
   email_unvouched: 'このメールアドレスは確認できませんでした。メールのコードでサインインしてください。',

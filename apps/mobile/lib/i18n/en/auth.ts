@@ -28,4 +28,5 @@ export const auth = {
   nicknameTitle: 'What should neighbours call you?',
   nickname: 'Nickname',
   nicknameHint: 'Shown on your dog’s page and in chats. It needn’t be your real name.',
+  dogTitle: 'Introduce your dog',
 };

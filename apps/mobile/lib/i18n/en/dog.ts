@@ -3,6 +3,8 @@ export const dog = {
   sex: { m: 'Male', f: 'Female' },
   pace: { slow: 'Slow', normal: 'Normal', fast: 'Fast' },
   length: { short: 'Short', medium: 'Medium', long: 'Long' },
+  pacePhrase: { slow: 'Slow pace', normal: 'Normal pace', fast: 'Fast pace' },
+  lengthPhrase: { short: 'Short walks', medium: 'Medium-length walks', long: 'Long walks' },
   personality: {
     friendly: 'Friendly',
     playful: 'Playful',
@@ -53,6 +55,6 @@ export const dog = {
   profileMissing: 'The profile hasn’t loaded',
   profileMissingBody: 'This dog may have cautions that aren’t shown yet.',
   gone: 'This dog is no longer available',
-  goneBody: 'The profile was removed, or is no longer near you.',
+  goneBody: 'The profile may have been removed, or its owner may have moved.',
   preview: 'This is how neighbours see {{name}}. They also see a rounded distance.',
 };

@@ -5,7 +5,7 @@ export const editor = {
   waiting: 'Waiting for photos',
   saved: '{{name}} is saved',
   checkFields: 'Not saved yet. Check the fields marked in red.',
-  photosUnfinished: 'Not saved yet, because a photo didn’t make it. Check the photos, then save again.',
+  photosUnfinished: 'Not saved yet, because a photo didn’t upload. Check the photos, then save again.',
   photoUnavailable: 'A photo is no longer on the server. Remove any that look blurred, and add them again.',
   delete: 'Delete {{name}}',
   deleteTitle: 'Delete {{name}}?',
@@ -80,8 +80,8 @@ export const editor = {
     detail: {
       none: 'Optional. Lay the certificate flat in good light, and fill the frame so that the small print is sharp.',
       pending: 'A moderator will look at it.',
-      verified: 'A new proof, name or birth year has it checked again.',
-      rejected: 'You can hand in a new one.',
+      verified: 'It is checked again if you change the proof, name or birth year.',
+      rejected: 'You can submit a new one.',
     },
     note: 'Moderator’s note on the proof: {{note}}',
     fresh: 'New proof',
@@ -122,6 +122,7 @@ export const editor = {
 
   myDogs: {
     title: 'My dogs',
+    needed: 'Add a dog first',
     empty: 'Add a dog to show up in Nearby, post walks and say hello.',
     full: 'You can have up to {{limit}} dogs.',
     preview: 'Preview {{name}}’s page',

@@ -1,1 +1,1 @@
-export const me = { settings: 'Settings', moderation: 'Moderator console', noArea: 'Home area set' };
+export const me = { settings: 'Settings', noArea: 'Home area set' };

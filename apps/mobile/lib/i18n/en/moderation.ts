@@ -27,7 +27,7 @@ export const moderation = {
   born: 'Born {{year}}',
   waitingSince: 'Waiting since',
   proofOf: 'Vaccination proof of {{name}}',
-  proofReplaced: 'The owner has since handed in another proof.',
+  proofReplaced: 'The owner has since submitted another proof.',
   enlarge: 'Enlarge',
   shrink: 'Fit to screen',
   noteForOwner: 'Note for the owner',
@@ -68,7 +68,7 @@ export const moderation = {
   reject: {
     label: 'Reject',
     title: 'Reject {{name}}’s proof?',
-    effect: 'The owner sees your note and can hand in another proof.',
+    effect: 'The owner sees your note and can submit another proof.',
     done: 'Rejected',
   },
 };

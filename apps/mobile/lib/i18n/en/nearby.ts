@@ -19,8 +19,6 @@ export const nearby = {
   filters: 'Filters',
   filtersOn: 'Filters, {{count}} on',
   removeFilter: 'Remove filter: {{filter}}',
-  paceFilter: '{{pace}} pace',
-  lengthFilter: '{{length}} walks',
   tagsNearby: 'Tags in use nearby',
   tagLimit: 'A dog has at most {{count}} tags.',
   show_one: 'Show {{shown}} dog',

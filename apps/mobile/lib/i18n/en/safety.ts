@@ -1,5 +1,3 @@
-import { moderation } from './moderation';
-
 export const safety = {
   more: 'More',
   named: '{{nickname}}',
@@ -46,5 +44,4 @@ export const safety = {
     unblockTitle: 'Unblock {{nickname}}?',
     unblockMessage: 'You’ll be able to see each other’s dogs and walks, and to chat again.',
   },
-  moderation,
 };

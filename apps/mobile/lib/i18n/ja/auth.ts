@@ -1,9 +1,9 @@
 import type { auth as english } from '../en/auth';
 
 export const auth: typeof english = {
-  tagline: '3 km以内で、愛犬のおさんぽ友だちを見つけよう。',
-  privacy: '住まいや現在地は、だれにも表示されません。',
-  pledge: 'おさんぽ友だちを探すためだけに使います。繁殖・里親募集・販売など、営利の目的には使いません。',
+  tagline: '3 km以内で、おさんぽ友だちを見つけよう。',
+  privacy: '住まいや現在地は公開されません。',
+  pledge: 'おさんぽ友だちを探すためだけに使います。繁殖・里親募集・販売や、営利目的には使いません。',
   pledgeMissing: '続けるには、この約束に同意してください。',
   email: 'メールアドレス',
   sendCode: 'コードをメールで受け取る',
@@ -30,4 +30,5 @@ export const auth: typeof english = {
   nicknameTitle: 'ご近所さんに、なんと呼ばれたいですか？',
   nickname: 'ニックネーム',
   nicknameHint: '愛犬のページとチャットに表示されます。本名でなくてかまいません。',
+  dogTitle: '愛犬を紹介しましょう',
 };

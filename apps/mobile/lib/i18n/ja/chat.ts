@@ -2,7 +2,7 @@ import type { chat as english } from '../en/chat';
 
 export const chat: typeof english = {
   message: 'メッセージ',
-  messages: 'メッセージ一覧',
+  messages: 'メッセージ',
   send: '送信',
   pair: '{{owner}}さんと{{dog}}',
   says: '{{name}}：{{body}}',
@@ -19,7 +19,7 @@ export const chat: typeof english = {
     waiting: '接続でき次第、送信します',
     sent: '送信済み',
     read: '既読',
-    failed: '未送信です。{{reason}}',
+    failed: '送信できませんでした。{{reason}}',
   },
   hello: {
     say: 'あいさつする',
@@ -29,12 +29,10 @@ export const chat: typeof english = {
     askAgain: '{{day}} {{time}}から再び送れます',
     title: '{{name}}にあいさつ',
     fromDog: 'どの子からあいさつしますか？',
-    placeholder: '愛犬のことや、いつものお散歩の時間など',
+    placeholder: '愛犬のことや、いつものおさんぽの時間など',
     hint: '{{name}}さんが承認すると、チャットが始まります。',
     offline: 'オフラインのため送信できません。入力した内容はこのまま残ります。',
-    noDog: '先に愛犬を登録しましょう',
-    noDogBody: 'あいさつを送るには、公開中の愛犬のプロフィールが必要です。',
-    addDog: '愛犬を登録',
+    noDog: 'あいさつを送るには、公開中の愛犬のプロフィールが必要です。',
   },
   requests: {
     incoming: '届いたリクエスト',
@@ -64,6 +62,6 @@ export const chat: typeof english = {
     chat: '新しいメッセージが届きました',
     chatFrom: '{{name}}さんからメッセージが届きました',
     requests: 'ご近所さんからあいさつが届きました',
-    notices: '近くでお散歩のお知らせが投稿されました',
+    notices: '近くでおさんぽのお知らせが投稿されました',
   },
 };

@@ -32,7 +32,7 @@ export const common: typeof english = {
     cancel: '編集を続ける',
   },
   commercial: {
-    title: 'おさんぽ友だち専用のアプリです',
+    title: 'おさんぽ友だち専用です',
     message:
       '「{{term}}」は、販売・里親募集・繁殖の案内のように読めます。これらは禁止されており、非表示になることがあります。',
     confirm: 'このまま続ける',

@@ -5,6 +5,8 @@ export const dog: typeof english = {
   sex: { m: '男の子', f: '女の子' },
   pace: { slow: 'ゆっくり', normal: 'ふつう', fast: '速め' },
   length: { short: '短め', medium: 'ふつう', long: '長め' },
+  pacePhrase: { slow: 'ゆっくりペース', normal: 'ふつうのペース', fast: '速めのペース' },
+  lengthPhrase: { short: '短めのおさんぽ', medium: 'ふつうの長さ', long: '長めのおさんぽ' },
   personality: {
     friendly: 'フレンドリー',
     playful: '遊び好き',
@@ -52,9 +54,9 @@ export const dog: typeof english = {
   previousPhoto: '前の写真',
   nextPhoto: '次の写真',
   profileLoading: 'プロフィールと注意事項を読み込み中',
-  profileMissing: 'プロフィールを読み込めていません',
+  profileMissing: 'プロフィールを読み込めませんでした',
   profileMissingBody: 'まだ表示されていない注意事項があるかもしれません。',
-  gone: 'この犬は表示できなくなりました',
-  goneBody: 'プロフィールが削除されたか、ご近所ではなくなりました。',
+  gone: 'このプロフィールは表示できません',
+  goneBody: '削除されたか、ご近所ではなくなった可能性があります。',
   preview: 'ご近所さんには{{name}}がこのように見えます。おおよその距離も表示されます。',
 };

@@ -64,7 +64,7 @@ export const editor: typeof english = {
     earlier: '写真{{position}}を上へ移動',
     later: '写真{{position}}を下へ移動',
     remove: '写真{{position}}を削除',
-    retry: '写真{{position}}を再試行',
+    retry: '写真{{position}}を再送信',
     optimizing: '最適化中…',
     uploading: '送信中 {{percent}}%',
     uploadProgress: '送信の進み具合',
@@ -77,10 +77,10 @@ export const editor: typeof english = {
     privacy:
       '証明書を見られるのは、あなたとモデレーターだけです。承認されると、ご近所さんには「確認済み」バッジだけが表示されます。',
     status: {
-      none: '証明書は未提出',
-      pending: '証明書を確認中',
+      none: '証明書未提出',
+      pending: '証明書確認中',
       verified: '確認済み',
-      rejected: '証明書が不承認',
+      rejected: '証明書差し戻し',
     },
     detail: {
       none: '提出は任意です。明るい場所で平らに置き、小さな文字まで読めるよう画面いっぱいに撮影してください。',
@@ -96,7 +96,7 @@ export const editor: typeof english = {
     camera: '撮影する',
     view: '証明書を見る',
     remove: '新しい証明書を取り消す',
-    retry: '証明書を再試行',
+    retry: '証明書を再送信',
   },
 
   omission: {
@@ -126,6 +126,7 @@ export const editor: typeof english = {
 
   myDogs: {
     title: 'うちの子',
+    needed: '先に愛犬を登録しましょう',
     empty: '愛犬を登録すると、ご近所に表示され、おさんぽのお知らせやあいさつができるようになります。',
     full: '登録できるのは{{limit}}頭までです。',
     preview: '{{name}}のページをプレビュー',

@@ -5,6 +5,7 @@ export { dog } from './dog';
 export { editor } from './editor';
 export { map } from './map';
 export { me } from './me';
+export { moderation } from './moderation';
 export { nearby } from './nearby';
 export { safety } from './safety';
 export { settings } from './settings';

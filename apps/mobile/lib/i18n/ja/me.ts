@@ -2,6 +2,5 @@ import type { me as english } from '../en/me';
 
 export const me: typeof english = {
   settings: '設定',
-  moderation: 'モデレーター用コンソール',
   noArea: 'ホームエリア設定済み',
 };

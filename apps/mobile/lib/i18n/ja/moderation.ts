@@ -22,7 +22,7 @@ export const moderation: typeof english = {
   evidenceErased: '通報者のアカウントが削除されたため、写しは消去されました。',
   nickname: 'ニックネーム',
   dog: '犬',
-  notice: 'お散歩のお知らせ · {{time}}',
+  notice: 'おさんぽのお知らせ · {{time}}',
   noticeNote: 'お知らせのメモ',
   byReporter: '通報者 · {{time}}',
   byTarget: '通報された人 · {{time}}',
@@ -52,7 +52,7 @@ export const moderation: typeof english = {
     label: '利用停止',
     title: '{{name}}を利用停止にしますか？',
     effect:
-      'サインアウトされ、サインインできなくなります。犬、お知らせ、リクエスト、チャットは誰にも表示されません。',
+      'サインアウトされ、サインインできなくなります。犬、お知らせ、リクエスト、チャットはだれにも表示されません。',
     done: '利用停止にしました',
   },
   undo: {

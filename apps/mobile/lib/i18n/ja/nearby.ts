@@ -21,8 +21,6 @@ export const nearby: typeof english = {
   filters: '絞り込み',
   filtersOn: '絞り込み、{{count}}件を適用中',
   removeFilter: '条件を外す：{{filter}}',
-  paceFilter: 'ペース：{{pace}}',
-  lengthFilter: '長さ：{{length}}',
   tagsNearby: 'ご近所で使われているタグ',
   tagLimit: '1頭につくタグは{{count}}個までです。',
   show_one: '{{shown}}頭を表示',

@@ -1,5 +1,4 @@
 import type { safety as english } from '../en/safety';
-import { moderation } from './moderation';
 
 export const safety: typeof english = {
   more: 'その他',
@@ -27,7 +26,7 @@ export const safety: typeof english = {
     confirm: '通報してブロック',
   },
   reasons: {
-    commercial: '販売・譲渡・交配',
+    commercial: '販売・里親募集・繁殖',
     harassment: 'いやがらせ',
     fake: 'なりすまし・虚偽',
     unsafe: '危険な行為',
@@ -47,5 +46,4 @@ export const safety: typeof english = {
     unblockTitle: '{{nickname}}さんのブロックを解除しますか？',
     unblockMessage: 'おたがいの犬やお知らせが表示され、チャットもできるようになります。',
   },
-  moderation,
 };

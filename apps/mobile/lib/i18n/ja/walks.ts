@@ -19,8 +19,8 @@ export const walks: typeof english = {
   approximate: '（おおよその位置）',
   approximateNote: 'ピンはおおよその位置です。場所の名前を目印にしてください。',
   seeDog: '{{name}}のページを見る',
-  gone: 'このお知らせは終了しました',
-  goneBody: 'おさんぽが終わったか、取り消されました。',
+  gone: 'このお知らせは表示できません',
+  goneBody: 'おさんぽが終わったか、取り消された可能性があります。',
   yesterday: '昨日',
   today: '今日',
   tomorrow: '明日',
@@ -58,7 +58,7 @@ export const walks: typeof english = {
   editor: {
     titles: { fields: '新しいお知らせ', edit: 'お知らせを編集', map: '場所', confirm: '確認' },
     full: '予定中のお知らせがすでに{{max}}件あります。新しく出すには、どれかを取り消してください。',
-    dog: '一緒に行く犬',
+    dog: 'いっしょに行く子',
     start: '開始',
     startProblems: {
       missing: '日付と時刻を選んでください。',
@@ -83,8 +83,6 @@ export const walks: typeof english = {
     offline: 'オフラインのため、まだ送れません。入力した内容は残っています。',
     posted: 'お知らせを出しました',
     saved: 'お知らせを更新しました',
-    noDog: '先に犬を登録してください',
-    noDogBody: 'お知らせには、ご近所に表示されている犬が必要です。',
-    addDog: '犬を登録する',
+    noDog: 'お知らせを出すには、公開中の愛犬のプロフィールが必要です。',
   },
 };
