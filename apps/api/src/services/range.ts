@@ -1,26 +1,15 @@
-import { cellCentre, cellsInRange, EARTH_RADIUS_M, NEARBY_LIMITS, RADIANS_PER_DEGREE } from '@buddy/core';
+import { cellCentre, EARTH_RADIUS_M, NEARBY_LIMITS, RADIANS_PER_DEGREE, runsInRange } from '@buddy/core';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { BANDS_PER_DEGREE } from '../db/schema';
 
 const RADIUS_RADIANS = NEARBY_LIMITS.radiusM / EARTH_RADIUS_M;
 const RADIUS_DEGREES = RADIUS_RADIANS / RADIANS_PER_DEGREE;
 
-/** The cells in range as runs of consecutive keys: some 30 runs in place of 700 keys. */
-function cellRuns(home: number): string {
-  const cells = new Set(cellsInRange(home).map(({ cell }) => cell));
-  const runs: string[] = [];
-  for (const first of cells) {
-    if (cells.has(first - 1)) continue;
-    let last = first;
-    while (cells.has(last + 1)) last++;
-    runs.push(`[${first},${last}]`);
-  }
-  return `{${runs.join(',')}}`;
-}
-
 /** Whether another home is within the Nearby radius of this one. */
 export function cellInRange(home: number | null, cell: SQLWrapper): SQL {
-  return home === null ? sql`false` : sql`${cell} <@ ${cellRuns(home)}::int8multirange`;
+  if (home === null) return sql`false`;
+  const runs = runsInRange(home).map(([first, last]) => `[${first},${last}]`);
+  return sql`${cell} <@ ${`{${runs.join()}}`}::int8multirange`;
 }
 
 /** The bands of latitude that the range of a home touches. */
