@@ -54,7 +54,7 @@ function isOneOf(trait: SQLWrapper, name: string, count: number): SQL | undefine
 function listed(column: SQLWrapper, [sizes, paces, lengths, tags, resumed]: Shape): SQL {
   const wanted = and(
     sql`${listings.tagHash} = ${tags === 0 ? sql`0` : sql`hashtextextended(${given('firstTagKey')}, 0)`}`,
-    sql`${listings.cell} between run.first and run.last`,
+    sql`${listings.cell} between ${given('origin')}::bigint + run.first and ${given('origin')}::bigint + run.last`,
     sql`${listings.id} > case run.place when 1 then ${given('afterId')}::uuid else ${BEFORE_EVERY_ID} end`.if(
       resumed,
     ),
@@ -68,7 +68,7 @@ function listed(column: SQLWrapper, [sizes, paces, lengths, tags, resumed]: Shap
   );
   return sql`(
     select found.*
-    from unnest(${given('firsts')}::bigint[], ${given('lasts')}::bigint[]) with ordinality run(first, last, place)
+    from unnest(${given('firsts')}::int[], ${given('lasts')}::int[]) with ordinality run(first, last, place)
     cross join lateral (
       select ${column} from ${listings} where ${wanted}
       order by ${listings.cell}, ${listings.id} limit ${MOST_ROWS}
@@ -97,12 +97,15 @@ function inEveryShape<Row>(
     const query = preparedFor(db).get(shape.join()) ?? prepare(db, shape);
     preparedFor(db).set(shape.join(), query);
     const tagKeys = tag.map(tagKey);
+    // Small integers are several times as quick to write out as whole keys.
+    const origin = runs[0]?.[0] ?? 0;
     return query.execute({
       viewerId,
       afterId,
       rowLimit,
-      firsts: arrayLiteral(runs.map(([first]) => first)),
-      lasts: arrayLiteral(runs.map(([, last]) => last)),
+      origin,
+      firsts: arrayLiteral(runs.map(([first]) => first - origin)),
+      lasts: arrayLiteral(runs.map(([, last]) => last - origin)),
       size: oneOrList(size),
       pace: oneOrList(pace),
       length: oneOrList(length),
