@@ -36,6 +36,8 @@ CREATE TABLE "conversations" (
 	"dog_b" uuid,
 	"last_seq" integer DEFAULT 0 NOT NULL,
 	"last_message_at" timestamp (3) with time zone NOT NULL,
+	"unread_a" integer DEFAULT 0 NOT NULL,
+	"unread_b" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "conversations_one_per_request" UNIQUE("request_id"),
 	CONSTRAINT "conversations_one_per_pair" UNIQUE("user_a","user_b"),
 	CONSTRAINT "conversations_members_in_order" CHECK ("conversations"."user_a" < "conversations"."user_b")
@@ -82,6 +84,20 @@ CREATE TABLE "dogs" (
 	"first_meet_memo" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "dogs_client_id" UNIQUE("owner_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"tag_hash" bigint NOT NULL,
+	"cell" bigint NOT NULL,
+	"id" uuid NOT NULL,
+	"size" "dog_size" NOT NULL,
+	"walk_pace" "walk_pace" NOT NULL,
+	"walk_length" "walk_length" NOT NULL,
+	"hidden" boolean NOT NULL,
+	"owner_status" "user_status" NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"tags" text[] NOT NULL,
+	"card" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "allowances" (
@@ -175,6 +191,7 @@ CREATE TABLE "friend_requests" (
 	"status" "request_status" DEFAULT 'pending' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"responded_at" timestamp (3) with time zone,
+	"ask_again_at" timestamp (3) with time zone,
 	CONSTRAINT "requests_client_id" UNIQUE("from_user_id","client_id"),
 	CONSTRAINT "requests_between_two" CHECK ("friend_requests"."from_user_id" <> "friend_requests"."to_user_id")
 );
@@ -251,7 +268,7 @@ CREATE INDEX "conversations_of_a" ON "conversations" USING btree ("user_a","last
 CREATE INDEX "conversations_of_b" ON "conversations" USING btree ("user_b","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "conversations_by_dog_a" ON "conversations" USING btree ("dog_a");--> statement-breakpoint
 CREATE INDEX "conversations_by_dog_b" ON "conversations" USING btree ("dog_b");--> statement-breakpoint
-CREATE INDEX "messages_unread" ON "messages" USING btree ("conversation_id","sender_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "messages_unread" ON "messages" USING btree ("conversation_id","seq") WHERE "messages"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "dogs_awaiting_check" ON "dogs" USING btree ("proof_changed_at","id") WHERE "dogs"."proof_status" = 'pending';--> statement-breakpoint
 CREATE INDEX "moderation_actions_by_report" ON "moderation_actions" USING btree ("report_id","created_at");--> statement-breakpoint
 CREATE INDEX "moderation_actions_by_dog" ON "moderation_actions" USING btree ("dog_id");--> statement-breakpoint
@@ -260,7 +277,7 @@ CREATE INDEX "moderation_actions_on_proofs" ON "moderation_actions" USING btree 
 CREATE INDEX "notices_by_owner" ON "notices" USING btree ("owner_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "notices_by_dog" ON "notices" USING btree ("dog_id","ends_at");--> statement-breakpoint
 CREATE INDEX "notices_by_end" ON "notices" USING btree ("ends_at");--> statement-breakpoint
-CREATE INDEX "notices_by_place" ON "notices" USING gist (point("lng", "lat")) WHERE "notices"."status" = 'upcoming';--> statement-breakpoint
+CREATE INDEX "notices_by_place" ON "notices" USING btree (floor("lat" * 16),"starts_at","id","lng","lat") WHERE "notices"."status" = 'upcoming';--> statement-breakpoint
 CREATE INDEX "photos_by_dog" ON "photos" USING btree ("dog_id");--> statement-breakpoint
 CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE "photos"."dog_id" is null;--> statement-breakpoint
 CREATE INDEX "reports_queue" ON "reports" USING btree (("reason" <> 'commercial'),"created_at","id") WHERE "reports"."status" = 'open';--> statement-breakpoint
@@ -271,7 +288,8 @@ CREATE INDEX "reports_by_dog" ON "reports" USING btree ("target_dog_id");--> sta
 CREATE UNIQUE INDEX "requests_one_pending_per_pair" ON "friend_requests" USING btree (least("from_user_id", "to_user_id"),greatest("from_user_id", "to_user_id")) WHERE "friend_requests"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "requests_by_pair" ON "friend_requests" USING btree ("from_user_id","to_user_id");--> statement-breakpoint
 CREATE INDEX "requests_outgoing" ON "friend_requests" USING btree ("from_user_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "requests_incoming" ON "friend_requests" USING btree ("to_user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_incoming" ON "friend_requests" USING btree ("to_user_id");--> statement-breakpoint
+CREATE INDEX "requests_to_answer" ON "friend_requests" USING btree ("to_user_id","created_at","id") WHERE "friend_requests"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "requests_by_from_dog" ON "friend_requests" USING btree ("from_dog_id");--> statement-breakpoint
 CREATE INDEX "requests_by_to_dog" ON "friend_requests" USING btree ("to_dog_id");--> statement-breakpoint
 CREATE INDEX "oauth_identities_by_user" ON "oauth_identities" USING btree ("user_id");--> statement-breakpoint
