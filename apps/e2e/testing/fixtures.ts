@@ -65,6 +65,8 @@ export const test = base.extend<TestFixtures, { workerServer: RunningServer }>({
         'console',
         (line) => line.text().includes('Content Security Policy') && faults.push(line.text()),
       );
+      // As on a plain HTTP page that is not localhost, which is how a phone's browser meets a server at home.
+      await context.addInitScript(() => Reflect.deleteProperty(Crypto.prototype, 'randomUUID'));
       const page = await context.newPage();
       await before?.(page);
       await page.goto(`./${at}`);

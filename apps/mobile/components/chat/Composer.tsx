@@ -1,5 +1,4 @@
 import { countCharacters, messageBodySchema, TEXT_LIMITS, tidyText } from '@buddy/core';
-import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
@@ -8,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { BottomBar } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { useOutbox } from '@/hooks/use-outbox';
+import { randomId } from '@/lib/random-id';
 import { setChatDraft, useChatDrafts } from '@/stores/chat-drafts';
 import { showToast } from '@/stores/toast';
 import { makeStyles, usePalette } from '@/theme/styles';
@@ -36,7 +36,7 @@ export function Composer({
     const { data: body } = messageBodySchema.safeParse(typed());
     if (!body) return;
     setChatDraft(conversationId, '');
-    outbox.add({ conversationId, clientId: randomUUID(), body }).then(onSent, () => {
+    outbox.add({ conversationId, clientId: randomId(), body }).then(onSent, () => {
       setChatDraft(conversationId, body + typed());
       showToast(t('chat.notSaved'));
     });
