@@ -39,6 +39,8 @@ export function TabNavigator(): ReactElement {
           tabBarBadgeStyle: { end: -10, color: colors.onAccent, fontWeight: '600' },
           tabBarInactiveTintColor: colors.secondary,
           tabBarLabelPosition: 'below-icon',
+          // The bar's height is fixed, and Android would cut off a label that grew.
+          tabBarAllowFontScaling: false,
           tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
           tabBarStyle: { height: BAR_HEIGHT + bottom },
           tabBarIcon: ({ focused, color }) => (

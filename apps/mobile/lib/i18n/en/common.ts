@@ -7,7 +7,6 @@ export const common = {
   close: 'Close',
   continue: 'Continue',
   delete: 'Delete',
-  done: 'Done',
   edit: 'Edit',
   ok: 'OK',
   refresh: 'Refresh',

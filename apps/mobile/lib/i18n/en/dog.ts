@@ -20,8 +20,6 @@ export const dog = {
   field: {
     size: 'Size',
     sex: 'Sex',
-    age: 'Age',
-    neutered: 'Neutered',
     personality: 'Personality',
     walkStyle: 'Walk style',
     pace: 'Pace',

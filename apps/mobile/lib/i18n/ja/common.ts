@@ -9,7 +9,6 @@ export const common: typeof english = {
   close: '閉じる',
   continue: '次へ',
   delete: '削除',
-  done: '完了',
   edit: '編集',
   ok: 'OK',
   refresh: '更新',

@@ -22,8 +22,6 @@ export const dog: typeof english = {
   field: {
     size: 'サイズ',
     sex: '性別',
-    age: '年齢',
-    neutered: '去勢・避妊',
     personality: '性格',
     walkStyle: 'おさんぽスタイル',
     pace: 'ペース',
