@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { describeError } from '@/lib/i18n/describe-error';
 import { usePalette } from '@/theme/styles';
 import { corners, space } from '@/theme/tokens';
@@ -27,6 +28,7 @@ interface Props {
 export function Callout({ text, title, tone = 'accent', icon, children }: Props): ReactElement {
   const backgroundColor = usePalette()[SOFT_FILLS[tone]];
   const announced = tone === 'danger' && ({ role: 'alert', 'aria-live': 'polite' } as const);
+  useAnnouncement(announced ? text : undefined);
   return (
     <View {...announced} style={[styles.callout, { backgroundColor }]}>
       <Icon name={icon ?? ICONS[tone]} tone={tone} />

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { space } from '@/theme/tokens';
 import { Text } from './Text';
 
 export function FieldProblem({ children }: { children: string }): ReactElement {
+  useAnnouncement(children);
   return (
     <Text role="alert" aria-live="polite" variant="footnote" tone="danger">
       {children}

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { hideToast, useToast } from '@/stores/toast';
 import { corners } from '@/theme/tokens';
 
 /** Stays mounted, since it has to hear the keyboard open to keep a toast above it. */
 export function ToastHost(): ReactElement {
   const { toast } = useToast();
+  useAnnouncement(toast?.text);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
       <View style={styles.room}>
