@@ -11,7 +11,7 @@ import {
   WALK_LENGTHS,
   WALK_PACES,
 } from '@buddy/core';
-import { inArray } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { dogs, listings, users } from '../db/schema';
@@ -198,6 +198,13 @@ test('a filter follows a dog through edits, a move and deletion', async () => {
   expect(await found({ tag: ['sea'] })).toEqual([1]);
   await owner.call(dogsApi.remove, { params });
   expect(await server.db.select({ id: listings.id }).from(listings)).toEqual([{ id: viewer.dog.id }]);
+});
+
+test('emptying the accounts leaves no dog listed', async () => {
+  await server.addOwner({ dog: { tags: ['Ball'] } });
+  await server.db.execute(sql`truncate users cascade`);
+  const viewer = await server.addOwner();
+  expect((await viewer.call(nearbyApi.list)).items).toEqual([]);
 });
 
 test('the summary covers the nearest 1,000, with the 30 commonest tags in their commonest spelling', async () => {

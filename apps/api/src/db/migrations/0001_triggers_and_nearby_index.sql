@@ -70,3 +70,14 @@ $$;
 --> statement-breakpoint
 CREATE TRIGGER "dogs_keep_listings_current" AFTER INSERT OR UPDATE OR DELETE ON "dogs"
   FOR EACH ROW EXECUTE FUNCTION "list_dog"();
+--> statement-breakpoint
+CREATE FUNCTION "unlist_all_dogs"() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM "listings";
+  RETURN NULL;
+END
+$$;
+--> statement-breakpoint
+-- TRUNCATE fires no row triggers.
+CREATE TRIGGER "dogs_take_listings_along" AFTER TRUNCATE ON "dogs"
+  FOR EACH STATEMENT EXECUTE FUNCTION "unlist_all_dogs"();
