@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { accountApi, type DogInput, type Point } from '@buddy/core';
+import { accountApi } from '@buddy/core';
 import { createClient } from '../../api/src/testing/client';
-import { addDogFor, HOME } from '../../api/src/testing/factories';
+import { onboard as onboardSignedIn, type Onboarding } from '../../api/src/testing/factories';
 
-export interface OwnerOptions {
+export interface OwnerOptions extends Onboarding {
   email?: string;
-  nickname?: string;
-  home?: Point;
-  dog?: Partial<DogInput>;
 }
 
 /** Signs in to the stand-in, with nothing filled in yet. */
@@ -21,14 +18,8 @@ export async function signInAfresh(url: string, email = `${randomUUID()}@example
 }
 
 /** An owner who is through onboarding: a nickname, a home and one dog. */
-export async function onboard(
-  url: string,
-  { email, nickname = 'Hana', home = HOME, dog }: OwnerOptions = {},
-) {
-  const owner = await signInAfresh(url, email);
-  await owner.call(accountApi.change, { body: { nickname } });
-  await owner.call(accountApi.setHome, { body: home });
-  return { ...owner, nickname, dog: await addDogFor(owner, dog) };
+export async function onboard(url: string, { email, ...onboarding }: OwnerOptions = {}) {
+  return onboardSignedIn(await signInAfresh(url, email), onboarding);
 }
 
 export type Owner = Awaited<ReturnType<typeof onboard>>;

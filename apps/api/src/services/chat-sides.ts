@@ -8,6 +8,7 @@ interface ChatSides {
   otherOwner: SQL<string | null>;
   otherDog: SQL<string | null>;
   unread: SQL<number>;
+  isMember: SQL;
   /** The viewer is a member, and the other member is not hidden from them. */
   isShown: SQL;
 }
@@ -16,11 +17,13 @@ interface ChatSides {
 export function sidesFor(viewer: { id: string | SQLWrapper }): ChatSides {
   const isA = sql`${userA} = ${viewer.id}`;
   const otherOwner = sql<string | null>`(case when ${isA} then ${userB} else ${userA} end)`;
+  const isMember = sql`(${isA} or ${userB} = ${viewer.id})`;
   return {
     otherOwner,
     otherDog: sql`(case when ${isA} then ${dogB} else ${dogA} end)`,
     unread: sql`(case when ${isA} then ${unreadA} else ${unreadB} end)`,
-    isShown: sql`((${isA} or ${userB} = ${viewer.id}) and ${ownerIsShown(viewer.id, otherOwner)})`,
+    isMember,
+    isShown: sql`(${isMember} and ${ownerIsShown(viewer.id, otherOwner)})`,
   };
 }
 

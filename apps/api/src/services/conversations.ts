@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Conversation, Page, PageQuery } from '@buddy/core';
-import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { conversations, dogs, messages, users, type RequestRow } from '../db/schema';
 import { notFound } from '../lib/refusal';
 import { sidesFor } from './chat-sides';
@@ -97,7 +97,7 @@ export async function readConversation(
   viewer: Viewer,
   conversationId: string,
 ): Promise<Conversation> {
-  const isMine = and(eq(id, conversationId), or(eq(userA, viewer.id), eq(userB, viewer.id)));
+  const isMine = and(eq(id, conversationId), sidesFor(viewer).isMember);
   const [conversation] = await findConversations(context, viewer, [isMine], 1);
   if (!conversation) throw notFound('chat');
   return conversation;
