@@ -9,20 +9,43 @@ import { befriend, connect } from '../testing/socket';
 // More than the pool holds, so that a connection lost for good on each failure would show.
 const CALLS_AT_ONCE = 15;
 
-test.runIf(TEST_DATABASE_URL)(
+async function friendsOnOwnCluster(tuning?: string[]) {
+  const cluster = await startCluster(tuning);
+  onTestFinished(cluster.remove);
+  const server = run([], { DATA_DIR: await scratchFolder(), DATABASE_URL: cluster.url });
+  const url = await server.url();
+  const [hana, ken] = [
+    await enrolOwner(server, 'hana@example.com'),
+    await enrolOwner(server, 'ken@example.com'),
+  ];
+  return { cluster, server, url, hana, ken, id: await befriend(hana, ken) };
+}
+
+const clusterTest = test.runIf(TEST_DATABASE_URL && postgresPrograms());
+
+clusterTest(
+  'a message that was shown as read is still read after PostgreSQL crashes',
+  { timeout: 240_000 },
+  async () => {
+    // Nothing but a commit that waits for the disk is written out in time.
+    const { cluster, url, hana, ken, id } = await friendsOnOwnCluster(['wal_writer_delay=10s']);
+    const [hanas, kens] = [await connect(url, hana), await connect(url, ken)];
+    await hanas.say(id, 'Seen');
+    kens.send({ type: 'read', conversationId: id });
+    await hanas.next('read');
+    cluster.stop('immediate');
+    cluster.start();
+
+    await hanas.closed;
+    expect(await ken.call(chatApi.read, { params: { id } })).toMatchObject({ unread: 0 });
+  },
+);
+
+clusterTest(
   'service and chat resume by themselves after PostgreSQL is restarted, and after it crashes',
   { timeout: 240_000 },
-  async ({ skip }) => {
-    skip(!postgresPrograms(), 'PostgreSQL’s programs are not installed here');
-    const cluster = await startCluster();
-    onTestFinished(cluster.remove);
-    const server = run([], { DATA_DIR: await scratchFolder(), DATABASE_URL: cluster.url });
-    const url = await server.url();
-    const [hana, ken] = [
-      await enrolOwner(server, 'hana@example.com'),
-      await enrolOwner(server, 'ken@example.com'),
-    ];
-    const id = await befriend(hana, ken);
+  async () => {
+    const { cluster, server, url, hana, ken, id } = await friendsOnOwnCluster();
     const dogs = [hana.dog];
     const rush = () =>
       Promise.all(

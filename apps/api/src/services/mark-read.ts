@@ -1,6 +1,6 @@
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import { preparedOnce, type Db } from '../db/database';
-import { notification } from '../db/events';
+import { publish } from '../db/events';
 import { conversations, messages } from '../db/schema';
 import { notFound } from '../lib/refusal';
 import { changeUnread, sidesFor } from './chat-sides';
@@ -11,13 +11,19 @@ interface Mark {
   upTo?: number;
 }
 
+interface Marked {
+  userIds: string[];
+  upTo: number;
+  changed: boolean;
+}
+
 interface Marker {
   execute(values: {
     conversationId: string;
     upTo: number | null;
     readerId: string;
     now: string;
-  }): Promise<unknown[]>;
+  }): Promise<Marked[]>;
 }
 
 /** An open chat marks each message as it comes, so this is one prepared statement. It gives no row to refuse. */
@@ -32,8 +38,8 @@ function prepareMarker(db: Db): Marker {
     db
       .select({
         id,
-        members: sql`array_remove(array[${userA}, ${userB}], null)`.as('members'),
-        upTo: sql`least(${sql.placeholder('upTo')}::int, ${seen})`.as('up_to'),
+        userIds: sql<string[]>`array_remove(array[${userA}, ${userB}], null)`.as('user_ids'),
+        upTo: sql<number>`least(${sql.placeholder('upTo')}::int, ${seen})`.as('up_to'),
       })
       .from(conversations)
       .where(and(isThisChat, sidesFor({ id: readerId }).isShown))
@@ -53,19 +59,18 @@ function prepareMarker(db: Db): Marker {
       )
       .returning({ seq: messages.seq }),
   );
-  const event = sql`(select json_build_object('type', 'read', 'conversationId', ${chat.id},
-    'readerId', ${readerId}, 'upTo', ${chat.upTo}, 'userIds', ${chat.members}) from ${chat})`;
+  const changed = sql<boolean>`exists (select from ${marked})`;
   const counted = db.$with('counted').as(
     db
       .update(conversations)
       .set(changeUnread(readerId, sql`(select -count(*) from ${marked})`))
-      .where(and(isThisChat, sql`exists (select from ${marked})`))
-      .returning({ announced: notification(event).as('announced') }),
+      .where(and(isThisChat, changed)),
   );
-  // Commits that notify take turns, each waiting for the disk, so marks would hold up messages. Without the wait,
-  // a crash of the database can at worst make its last messages unread again.
-  const unflushed = sql`set_config('synchronous_commit', 'off', true)`;
-  return db.with(chat, marked, counted).select({ unflushed }).from(chat).prepare('mark_read');
+  return db
+    .with(chat, marked, counted)
+    .select({ userIds: chat.userIds, upTo: chat.upTo, changed })
+    .from(chat)
+    .prepare('mark_read');
 }
 
 const marker = preparedOnce(prepareMarker);
@@ -77,6 +82,10 @@ export async function markRead(
   { conversationId, upTo }: Mark,
 ): Promise<void> {
   const now = clock.now().toISOString();
-  const found = await marker(db).execute({ conversationId, upTo: upTo ?? null, readerId: viewer.id, now });
-  if (found.length === 0) throw notFound('chat');
+  const readerId = viewer.id;
+  const [chat] = await marker(db).execute({ conversationId, upTo: upTo ?? null, readerId, now });
+  if (!chat) throw notFound('chat');
+  // Apart from the write: commits that notify take turns, so messages would queue while it waited for the disk.
+  const { changed, ...mark } = chat;
+  if (changed) await publish(db, { type: 'read', conversationId, readerId, ...mark });
 }
