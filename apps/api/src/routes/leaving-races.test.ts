@@ -1,11 +1,12 @@
 import { accountApi } from '@buddy/core';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { users } from '../db/schema';
 import { deleteAccount } from '../services/account-deletion';
 import { inTransaction } from '../services/context';
 import { TEST_DATABASE_URL } from '../testing/databases';
 import { decide, report, undo } from '../testing/moderation';
+import { untilOneWaits } from '../testing/rows';
 import { MODERATOR_EMAIL, useTestServer } from '../testing/server';
 
 describe.runIf(TEST_DATABASE_URL)('a call that meets a deletion under way', () => {
@@ -13,12 +14,11 @@ describe.runIf(TEST_DATABASE_URL)('a call that meets a deletion under way', () =
 
   /** Holds the account until the call is waiting for it, and deletes it then. */
   async function duringDeletion({ id }, call) {
-    const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
     let outcome;
     await inTransaction(server.context, async (context) => {
       await context.db.select().from(users).where(eq(users.id, id)).for('update');
       outcome = call().catch((error) => error);
-      await expect.poll(async () => (await server.db.execute(waiting)).rows).toHaveLength(1);
+      await untilOneWaits(server);
       await deleteAccount(context, id);
     });
     return outcome;

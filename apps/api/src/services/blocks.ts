@@ -1,11 +1,12 @@
 import type { BlockedOwner, Page, PageQuery } from '@buddy/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { publish } from '../db/events';
-import { blocks, users, type UserRow } from '../db/schema';
+import { blocks, conversations, users, type UserRow } from '../db/schema';
 import { notFound, Refusal } from '../lib/refusal';
 import { lockOwners, requireActive } from './accounts';
 import { inTransaction, type Context, type Viewer } from './context';
 import { openPager } from './paging';
+import { isPair } from './visibility';
 
 /** Has both sides' open apps read again. The event does not say why. */
 async function refreshPair({ db }: Context, userIds: string[]): Promise<void> {
@@ -14,14 +15,16 @@ async function refreshPair({ db }: Context, userIds: string[]): Promise<void> {
 }
 
 /**
- * Blocks within the caller's transaction, and gives the blocked owner. Both are locked, so a request or a message
- * between them is either in before the block or refused after it.
+ * Blocks within the caller's transaction, and gives the blocked owner. Both are locked, and their chat too, so a
+ * request or a message between them is either in before the block or refused after it.
  */
 export async function placeBlock(context: Context, viewer: Viewer, blockedId: string): Promise<UserRow> {
   const pair = await lockOwners(context, [viewer.id, blockedId]);
   requireActive(pair.find(({ id }) => id === viewer.id));
   const blocked = pair.find(({ id }) => id === blockedId);
   if (!blocked) throw notFound('owner');
+  const isTheirChat = isPair(conversations.userA, conversations.userB, viewer.id, blockedId);
+  await context.db.select().from(conversations).where(isTheirChat).for('no key update');
 
   const added = await context.db
     .insert(blocks)

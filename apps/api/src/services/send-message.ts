@@ -78,7 +78,7 @@ export async function sendMessage({ db, clock }: Context, viewer: Viewer, draft:
     });
     if (stored) return toMessage(stored);
   } catch (error) {
-    if (!violates(error, 'messages_client_id')) throw error;
+    if (!violates(error, 'messages_client_id') && !violates(error, 'messages_from_members')) throw error;
   }
 
   const [sender] = await db.select({ status: users.status }).from(users).where(eq(users.id, viewer.id));

@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { eq, sql } from 'drizzle-orm';
+import { expect } from 'vitest';
 import { blocks, dogs, users } from '../db/schema';
 import type { TestServer } from './server';
 
@@ -18,6 +19,12 @@ export function suspend({ db }: TestServer, owner: HasId) {
 
 export function changeDogRow({ db }: TestServer, dog: HasId, columns: Partial<typeof dogs.$inferSelect>) {
   return db.update(dogs).set(columns).where(eq(dogs.id, dog.id));
+}
+
+/** Resolves once one statement is waiting for another's lock. */
+export async function untilOneWaits({ db }: TestServer) {
+  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  await expect.poll(async () => (await db.execute(waiting)).rows).toHaveLength(1);
 }
 
 /** Every row of every table, as text to search or compare. */

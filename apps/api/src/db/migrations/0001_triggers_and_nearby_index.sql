@@ -29,13 +29,16 @@ CREATE FUNCTION "refuse_outside_sender"() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   IF NOT EXISTS (
     SELECT FROM "conversations" WHERE "id" = NEW."conversation_id" AND NEW."sender_id" IN ("user_a", "user_b")
+      AND NOT EXISTS (SELECT FROM "blocks" WHERE "blocker_id" = "user_a" AND "blocked_id" = "user_b")
+      AND NOT EXISTS (SELECT FROM "blocks" WHERE "blocker_id" = "user_b" AND "blocked_id" = "user_a")
   ) THEN
-    RAISE check_violation USING CONSTRAINT = TG_NAME, MESSAGE = 'Only its members write in a chat';
+    RAISE check_violation USING CONSTRAINT = TG_NAME, MESSAGE = 'Only its members write in a chat, and not across a block';
   END IF;
   RETURN NULL;
 END
 $$;
 --> statement-breakpoint
+-- A trigger reads afresh, so it sees a block that the insert waited for on the chat's row.
 CREATE TRIGGER "messages_from_members" AFTER INSERT ON "messages"
   FOR EACH ROW WHEN (NEW."sender_id" IS NOT NULL) EXECUTE FUNCTION "refuse_outside_sender"();
 --> statement-breakpoint

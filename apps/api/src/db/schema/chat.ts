@@ -34,7 +34,7 @@ export const conversations = pgTable(
   ],
 );
 
-/** The trigger `messages_from_members` refuses a sender who is not a member. */
+/** The trigger `messages_from_members` refuses a sender who is not a member, and any message across a block. */
 export const messages = pgTable(
   'messages',
   {
