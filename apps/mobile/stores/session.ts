@@ -1,7 +1,7 @@
-import type { SignedIn } from '@buddy/core';
+import type { Rejection, SignedIn } from '@buddy/core';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { provideCredentials, type Rejection } from '@/lib/api/credentials';
+import { provideCredentials } from '@/lib/api/credentials';
 import { eraseAccountCache } from '@/lib/cache/account-cache';
 import { eraseImageCache } from '@/lib/device/image-cache';
 import { savedAs } from './saved';

@@ -41,6 +41,13 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
+export type Rejection = Extract<ErrorCode, 'unauthorized' | 'suspended'>;
+
+/** Whether a refusal ends the sign-in. */
+export function isRejection(code: string): code is Rejection {
+  return code === 'unauthorized' || code === 'suspended';
+}
+
 export const errorCodeSchema = z.enum(Object.keys(ERROR_STATUS) as [ErrorCode, ...ErrorCode[]]);
 export const failureSchema = z.object({ code: errorCodeSchema, message: z.string() });
 export type Failure = z.infer<typeof failureSchema>;

@@ -1,4 +1,4 @@
-import { appFrameSchema, clientIdSchema, SOCKET_LIMITS, type AppFrame } from '@buddy/core';
+import { appFrameSchema, clientIdSchema, isRejection, SOCKET_LIMITS, type AppFrame } from '@buddy/core';
 import { z } from 'zod';
 import { toRefusal } from '../http/failures';
 import { Refusal } from '../lib/refusal';
@@ -52,7 +52,7 @@ export function answerFrames(context: Context, roster: Roster, peer: Peer): (tex
     if (status >= 500) context.log.error({ err: error }, 'A frame failed');
     const clientId = namedFrameSchema.safeParse(json).data?.clientId ?? null;
     peer.send({ type: 'refused', clientId, code, message });
-    if (code === 'unauthorized' || code === 'suspended') peer.close('signInEnded');
+    if (isRejection(code)) peer.close('signInEnded');
     else if (!peer.viewer) peer.close(status >= 500 || code === 'too_often' ? 'catchUp' : 'signInEnded');
   }
 

@@ -1,9 +1,4 @@
-export type Rejection = 'unauthorized' | 'suspended';
-
-/** Whether a refusal ends the sign-in. */
-export function isRejection(code: string): code is Rejection {
-  return code === 'unauthorized' || code === 'suspended';
-}
+import type { Rejection } from '@buddy/core';
 
 interface Credentials {
   token: () => string | null;

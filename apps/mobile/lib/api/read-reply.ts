@@ -1,6 +1,6 @@
-import type { Failure } from '@buddy/core';
+import { isRejection, type Failure } from '@buddy/core';
 import { ApiError } from './api-error';
-import { isRejection, reportRejection } from './credentials';
+import { reportRejection } from './credentials';
 
 function parseJson(body: string): unknown {
   try {

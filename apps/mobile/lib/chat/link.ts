@@ -1,6 +1,12 @@
-import { serverFrameSchema, SOCKET_CLOSE_CODES, type AppFrame, type ServerFrame } from '@buddy/core';
+import {
+  isRejection,
+  serverFrameSchema,
+  SOCKET_CLOSE_CODES,
+  type AppFrame,
+  type Rejection,
+  type ServerFrame,
+} from '@buddy/core';
 import { z } from 'zod';
-import { isRejection, type Rejection } from '../api/credentials';
 
 export const LINK_TIMES = { answerMs: 10_000, heartbeatMs: 20_000, firstRetryMs: 500, lastRetryMs: 15_000 };
 
