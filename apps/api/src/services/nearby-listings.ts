@@ -94,8 +94,9 @@ function inEveryShape<Row>(
   return ({ db, viewerId, filters: { size, pace, length, tag }, runs, afterId, rowLimit }) => {
     const count = (chosen: string[]): number => Math.min(chosen.length, 2);
     const shape: Shape = [count(size), count(pace), count(length), count(tag), afterId !== undefined];
-    const query = preparedFor(db).get(shape.join()) ?? prepare(db, shape);
-    preparedFor(db).set(shape.join(), query);
+    const [prepared, name] = [preparedFor(db), shape.join()];
+    const query = prepared.get(name) ?? prepare(db, shape);
+    prepared.set(name, query);
     const tagKeys = tag.map(tagKey);
     // Small integers are several times as quick to write out as whole keys.
     const origin = runs[0]?.[0] ?? 0;
