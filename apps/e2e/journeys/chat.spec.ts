@@ -141,6 +141,23 @@ test('unsent messages survive closing the app, and go out in order', async ({ op
   await expect.poll(() => stored(ken, id)).toEqual(['Hi!', 'One', 'Two', 'Three']);
 });
 
+test('half a message is still in its field after a restart, and gone once sent', async ({
+  openAs,
+  hana,
+  ken,
+}) => {
+  const id = await befriend(hana, ken);
+  const a = await openAs(hana, { at: `chats/${id}` });
+  await field(a).pressSequentially('At the north g');
+  await a.reload();
+  await expect(field(a)).toHaveValue('At the north g');
+
+  await button(a, 'Send').click();
+  await expect.poll(() => stored(ken, id)).toEqual(['Hi!', 'At the north g']);
+  await a.reload();
+  await expect(field(a)).toHaveValue('');
+});
+
 test('offline, a hello is held back and its text is kept; it can be withdrawn later', async ({
   openAs,
   hana,

@@ -1,11 +1,20 @@
-import { create } from 'zustand';
-import { onSessionEnd } from './session';
+import { createDraftStore } from './draft-store';
 
-/** Text typed but not sent, by chat, so that looking at another screen loses nothing. */
-export const useChatDrafts = create<Record<string, string>>()(() => ({}));
+const { useDrafts, keepDraft, dropDraft } = createDraftStore<{ text: string }>('chat-drafts');
 
-export function setChatDraft(conversationId: string, text: string): void {
-  useChatDrafts.setState({ [conversationId]: text });
+export function chatDraftKey(accountId: string, conversationId: string): string {
+  return `${accountId}:${conversationId}`;
 }
 
-onSessionEnd(() => useChatDrafts.setState({}, true));
+export function readChatDraft(key: string): string {
+  return useDrafts.getState()[key]?.text ?? '';
+}
+
+export function useChatDraft(key: string): string {
+  return useDrafts((drafts) => drafts[key]?.text ?? '');
+}
+
+export function setChatDraft(key: string, text: string): void {
+  if (text) keepDraft(key, { text });
+  else dropDraft(key);
+}

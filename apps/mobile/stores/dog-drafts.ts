@@ -1,12 +1,9 @@
 import type { OwnDog } from '@buddy/core';
-import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
-import { isAbandoned } from '@/lib/abandoned';
 import { startingValues, type DogEntries } from '@/lib/dogs/dog-form';
 import { discardLeftovers } from '@/lib/photos/local-files';
 import { alreadyOnDog, hasLapsed, type Omission, type UploadedPhoto } from '@/lib/photos/tray-photo';
 import { randomId } from '@/lib/random-id';
-import { savedAs } from './saved';
+import { createDraftStore } from './draft-store';
 import { onSessionEnd } from './session';
 
 export interface DogDraft {
@@ -26,25 +23,12 @@ export interface Opening extends Pick<DogDraft, 'clientId' | 'values'> {
   proofs: { photos: UploadedPhoto[]; omissions: Omission[] };
 }
 
-type KeptDraft = DogDraft & { keptAt: number };
+const { useDrafts, keepDraft, dropDraft } = createDraftStore<DogDraft>('dog-drafts');
 
-const useDrafts = create<Record<string, KeptDraft>>()(persist(() => ({}), savedAs('dog-drafts')));
-
-function dropDrafts(isGone: (key: string, draft: KeptDraft) => boolean): void {
-  const kept = Object.entries(useDrafts.getState()).filter(([key, draft]) => !isGone(key, draft));
-  useDrafts.setState(Object.fromEntries(kept), true);
-}
+export { dropDraft, keepDraft };
 
 export function draftKey(accountId: string, dog?: OwnDog): string {
   return `${accountId}:${dog?.id ?? 'new'}`;
-}
-
-export function keepDraft(key: string, draft: DogDraft): void {
-  useDrafts.setState({ [key]: { ...draft, keptAt: Date.now() } });
-}
-
-export function dropDraft(key: string): void {
-  dropDrafts((candidate) => candidate === key);
 }
 
 function isAmong(dog: OwnDog | undefined, { photo }: UploadedPhoto): boolean {
@@ -86,15 +70,8 @@ export function openDraft(key: string, dog: OwnDog | undefined, ownDogs: OwnDog[
   };
 }
 
-// A draft outlasts an expired token, so that signing in again loses nothing.
-onSessionEnd((ending, accountId) => {
-  if (ending !== 'unauthorized') dropDrafts((key) => key.startsWith(accountId));
-  // Android's picker leaves a second copy of each camera shot, whose address it does not give.
-  discardLeftovers();
-});
-
-// The dog or the account may have been deleted on another device.
-useDrafts.persist.onFinishHydration(() => dropDrafts((_key, { keptAt }) => isAbandoned(keptAt)));
+// Android's picker leaves a second copy of each camera shot, whose address it does not give.
+onSessionEnd(discardLeftovers);
 
 // No draft refers to a file, so at start-up every one of them is a leftover.
 discardLeftovers();

@@ -39,6 +39,7 @@ const STORED = {
   preferences: { version: 1, state: { theme: 'dark', language: 'ja' } },
   filters: { version: 1, state: FILTERS },
   'dog-drafts': { version: 1, state: { 'mia:new': DRAFT } },
+  'chat-drafts': { version: 1, state: { 'mia:chat': { text: 'On my w', keptAt: SAVED_AT } } },
   'outbox:mia:waiting': { ...UNSENT, clientId: 'waiting' },
   'outbox:mia:refused': {
     ...UNSENT,
@@ -60,6 +61,7 @@ async function startApp({ daysLater = 0, stored = STORED } = {}) {
     ...require('./preferences'),
     ...require('./filters'),
     ...require('./dog-drafts'),
+    ...require('./chat-drafts'),
     outbox: require('./outbox').outboxOf('mia'),
   };
   await require('./saved').storesRestored();
@@ -88,9 +90,15 @@ test('a dog’s draft opens, with every field that the form needs', async () => 
   expect(dogFormSchema.parse(opening.values).tags).toEqual(['parks', 'river']);
 });
 
+test('a chat’s draft opens, for its own account only', async () => {
+  const { readChatDraft, chatDraftKey } = await startApp();
+  expect(['mia', 'ken'].map((id) => readChatDraft(chatDraftKey(id, 'chat')))).toEqual(['On my w', '']);
+});
+
 test('a draft that nobody returned to in 30 days is deleted', async () => {
   const { storage } = await startApp({ daysLater: 31 });
   expect(await storage.getItem('dog-drafts')).not.toContain('Kuro');
+  expect(await storage.getItem('chat-drafts')).not.toContain('On my w');
 });
 
 test('the outbox opens, also where a refusal’s code is no longer known', async () => {

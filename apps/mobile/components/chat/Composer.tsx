@@ -6,9 +6,10 @@ import { GROWING_INPUT } from '@/components/ui/growing-input';
 import { IconButton } from '@/components/ui/IconButton';
 import { BottomBar } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/hooks/use-account';
 import { useOutbox } from '@/hooks/use-outbox';
 import { randomId } from '@/lib/random-id';
-import { setChatDraft, useChatDrafts } from '@/stores/chat-drafts';
+import { chatDraftKey, readChatDraft, setChatDraft, useChatDraft } from '@/stores/chat-drafts';
 import { showToast } from '@/stores/toast';
 import { makeStyles, usePalette } from '@/theme/styles';
 import { corners, fonts, sizes, space } from '@/theme/tokens';
@@ -27,17 +28,17 @@ export function Composer({
   const styles = useStyles();
   const colors = usePalette();
   const outbox = useOutbox();
-  const draft = useChatDrafts((drafts) => drafts[conversationId] ?? '');
+  const key = chatDraftKey(useAccount().id, conversationId);
+  const draft = useChatDraft(key);
   const used = countCharacters(tidyText(draft));
 
   function send(): void {
     // Read from the store, so that a second tap before the next render finds nothing to send.
-    const typed = (): string => useChatDrafts.getState()[conversationId] ?? '';
-    const { data: body } = messageBodySchema.safeParse(typed());
+    const { data: body } = messageBodySchema.safeParse(readChatDraft(key));
     if (!body) return;
-    setChatDraft(conversationId, '');
+    setChatDraft(key, '');
     outbox.add({ conversationId, clientId: randomId(), body }).then(onSent, () => {
-      setChatDraft(conversationId, body + typed());
+      setChatDraft(key, body + readChatDraft(key));
       showToast(t('chat.notSaved'));
     });
   }
@@ -56,7 +57,7 @@ export function Composer({
           placeholder={t('chat.message')}
           placeholderTextColor={colors.secondary}
           value={draft}
-          onChangeText={(text) => setChatDraft(conversationId, text)}
+          onChangeText={(text) => setChatDraft(key, text)}
           style={[styles.input, GROWING_INPUT.style]}
         />
         <IconButton
