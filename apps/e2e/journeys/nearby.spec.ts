@@ -56,7 +56,8 @@ test('every dog is met once while scrolling, and coming back keeps the place', a
     met.delete('Dog 0');
     if (met.size >= 99) break;
     // Never past the last card that was counted, so a slow render cannot make one go by unseen.
-    await cardOf(page, names.at(-1)).evaluate((card) => card.scrollIntoView());
+    // FlashList draws ahead of a scroll and then takes that back, so the card may be gone: the next turn reads again.
+    await cardOf(page, names.at(-1)).evaluateAll(([card]) => card?.scrollIntoView());
     await expect.poll(async () => (await cardNames(page)).at(-1)).not.toBe(names.at(-1));
   }
   const end = shown(page, 'That’s everyone within 3 km.');
