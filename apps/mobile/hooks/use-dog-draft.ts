@@ -10,7 +10,8 @@ import {
   type DogEntries,
 } from '@/lib/dogs/dog-form';
 import { isUploaded } from '@/lib/photos/tray-photo';
-import { draftKey, dropDraft, keepDraft, openDraft } from '@/stores/dog-drafts';
+import { dropDraft, keepDraft, openDraft } from '@/stores/dog-drafts';
+import { draftKey } from '@/stores/draft-store';
 import { createPhotoTray, type PhotoTray } from '@/stores/photo-tray';
 import { useAccount } from './use-account';
 import { useMyDogs } from './use-my-dogs';
@@ -32,7 +33,7 @@ interface OpenDraft {
 
 /** The editor's fields and photos, written to the device on every change. */
 export function useDogDraft(dog: OwnDog | undefined): OpenDraft {
-  const key = draftKey(useAccount().id, dog);
+  const key = draftKey(useAccount().id, dog?.id);
   const { data: ownDogs = [] } = useMyDogs();
   const [{ opening, photos, proofs, saved }] = useState(() => {
     const start = openDraft(key, dog, ownDogs);

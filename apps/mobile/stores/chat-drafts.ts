@@ -2,10 +2,6 @@ import { createDraftStore } from './draft-store';
 
 const { useDrafts, keepDraft, dropDraft } = createDraftStore<{ text: string }>('chat-drafts');
 
-export function chatDraftKey(accountId: string, conversationId: string): string {
-  return `${accountId}:${conversationId}`;
-}
-
 export function readChatDraft(key: string): string {
   return useDrafts.getState()[key]?.text ?? '';
 }

@@ -1,5 +1,6 @@
 import { anOwnDog, aPhoto } from '@/testing/samples';
-import { draftKey, keepDraft, openDraft } from './dog-drafts';
+import { keepDraft, openDraft } from './dog-drafts';
+import { draftKey } from './draft-store';
 import { endSession, useSession } from './session';
 
 const KEY = draftKey('mia');

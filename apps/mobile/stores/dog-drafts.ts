@@ -27,10 +27,6 @@ const { useDrafts, keepDraft, dropDraft } = createDraftStore<DogDraft>('dog-draf
 
 export { dropDraft, keepDraft };
 
-export function draftKey(accountId: string, dog?: OwnDog): string {
-  return `${accountId}:${dog?.id ?? 'new'}`;
-}
-
 function isAmong(dog: OwnDog | undefined, { photo }: UploadedPhoto): boolean {
   return [...(dog?.photos ?? []), dog?.proof].some((saved) => saved?.objectKey === photo.objectKey);
 }

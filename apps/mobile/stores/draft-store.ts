@@ -6,11 +6,15 @@ import { onSessionEnd } from './session';
 
 type Kept<Draft> = Record<string, Draft & { keptAt: number }>;
 
-/** A key starts with the id of the account that typed the draft. */
 interface DraftStore<Draft> {
   useDrafts: UseBoundStore<StoreApi<Kept<Draft>>>;
   keepDraft: (key: string, draft: Draft) => void;
   dropDraft: (key: string) => void;
+}
+
+/** The subject is a dog's or a chat's id. The account comes first, which is how sign-out finds its drafts. */
+export function draftKey(accountId: string, subjectId: string = 'new'): string {
+  return `${accountId}:${subjectId}`;
 }
 
 /** What an owner has typed and not yet handed in, kept on the device so that closing the app loses nothing. */

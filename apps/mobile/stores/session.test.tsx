@@ -8,8 +8,9 @@ import { cachedFiles, pickedFile } from '@/testing/phone-photos';
 import { renderScreen } from '@/testing/render';
 import { cannedReplies } from '@/testing/replies';
 import { anAccount } from '@/testing/samples';
-import { chatDraftKey, setChatDraft } from './chat-drafts';
-import { draftKey, keepDraft } from './dog-drafts';
+import { setChatDraft } from './chat-drafts';
+import { keepDraft } from './dog-drafts';
+import { draftKey } from './draft-store';
 import { outboxOf } from './outbox';
 import { useSession } from './session';
 import { showToast, useToast } from './toast';
@@ -28,7 +29,7 @@ test('a deleted account leaves nothing, even if another call was refused before 
   renderScreen(DeleteButton);
   await outboxOf(id).add({ clientId: 'one', conversationId: 'chat', body: 'Hello' });
   keepDraft(draftKey(id), { values: { name: 'Kuro' } });
-  setChatDraft(chatDraftKey(id, 'chat'), 'On my w');
+  setChatDraft(draftKey(id, 'chat'), 'On my w');
   pickedFile();
   showToast('Ken sent a message');
 

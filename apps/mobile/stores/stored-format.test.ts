@@ -62,6 +62,7 @@ async function startApp({ daysLater = 0, stored = STORED } = {}) {
     ...require('./filters'),
     ...require('./dog-drafts'),
     ...require('./chat-drafts'),
+    ...require('./draft-store'),
     outbox: require('./outbox').outboxOf('mia'),
   };
   await require('./saved').storesRestored();
@@ -91,8 +92,8 @@ test('a dog’s draft opens, with every field that the form needs', async () => 
 });
 
 test('a chat’s draft opens, for its own account only', async () => {
-  const { readChatDraft, chatDraftKey } = await startApp();
-  expect(['mia', 'ken'].map((id) => readChatDraft(chatDraftKey(id, 'chat')))).toEqual(['On my w', '']);
+  const { readChatDraft, draftKey } = await startApp();
+  expect(['mia', 'ken'].map((id) => readChatDraft(draftKey(id, 'chat')))).toEqual(['On my w', '']);
 });
 
 test('a draft that nobody returned to in 30 days is deleted', async () => {

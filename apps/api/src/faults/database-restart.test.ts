@@ -1,5 +1,5 @@
 import { accountApi, chatApi, dogsApi, SOCKET_CLOSE_CODES } from '@buddy/core';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, type TestContext } from 'vitest';
 import { postgresPrograms, startCluster } from '../testing/cluster';
 import { TEST_DATABASE_URL } from '../testing/databases';
 import { addDogFor, HOME } from '../testing/factories';
@@ -9,7 +9,8 @@ import { befriend, connect } from '../testing/socket';
 // More than the pool holds, so that a connection lost for good on each failure would show.
 const CALLS_AT_ONCE = 15;
 
-async function friendsOnOwnCluster(tuning?: string[]) {
+async function friendsOnOwnCluster(skip: TestContext['skip'], tuning?: string[]) {
+  skip(!postgresPrograms(), 'PostgreSQL’s programs are not installed here');
   const cluster = await startCluster(tuning);
   onTestFinished(cluster.remove);
   const server = run([], { DATA_DIR: await scratchFolder(), DATABASE_URL: cluster.url });
@@ -21,14 +22,12 @@ async function friendsOnOwnCluster(tuning?: string[]) {
   return { cluster, server, url, hana, ken, id: await befriend(hana, ken) };
 }
 
-const clusterTest = test.runIf(TEST_DATABASE_URL && postgresPrograms());
-
-clusterTest(
+test.runIf(TEST_DATABASE_URL)(
   'a message that was shown as read is still read after PostgreSQL crashes',
   { timeout: 240_000 },
-  async () => {
+  async ({ skip }) => {
     // Nothing but a commit that waits for the disk is written out in time.
-    const { cluster, url, hana, ken, id } = await friendsOnOwnCluster(['wal_writer_delay=10s']);
+    const { cluster, url, hana, ken, id } = await friendsOnOwnCluster(skip, ['wal_writer_delay=10s']);
     const [hanas, kens] = [await connect(url, hana), await connect(url, ken)];
     await hanas.say(id, 'Seen');
     kens.send({ type: 'read', conversationId: id });
@@ -41,11 +40,11 @@ clusterTest(
   },
 );
 
-clusterTest(
+test.runIf(TEST_DATABASE_URL)(
   'service and chat resume by themselves after PostgreSQL is restarted, and after it crashes',
   { timeout: 240_000 },
-  async () => {
-    const { cluster, server, url, hana, ken, id } = await friendsOnOwnCluster();
+  async ({ skip }) => {
+    const { cluster, server, url, hana, ken, id } = await friendsOnOwnCluster(skip);
     const dogs = [hana.dog];
     const rush = () =>
       Promise.all(

@@ -2,21 +2,16 @@ import { accountApi, chatApi, dogsApi } from '@buddy/core';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { blocks, messages, users } from '../db/schema';
+import { connectedFriends } from '../testing/friends';
 import { useTestServer, type TestOwner } from '../testing/server';
 import { befriend, connect } from '../testing/socket';
 
 const server = useTestServer();
 
-async function friends() {
-  const [hana, ken] = await Promise.all([server.addOwner(), server.addOwner({ nickname: 'Ken' })]);
-  const id = await befriend(hana, ken);
-  return { hana, ken, id, hanas: await connect(server.url, hana), kens: await connect(server.url, ken) };
-}
-
 const unread = async (owner: TestOwner) => (await owner.call(accountApi.badges)).messages;
 
 test('a message is stored, acknowledged, and passed to every device of both members', async () => {
-  const { ken, id, hanas, kens } = await friends();
+  const { ken, id, hanas, kens } = await connectedFriends(server);
   const tablet = await connect(server.url, ken);
   const ack = await hanas.say(id, ' <b>Park at six?</b> ', 'first');
   const [message] = (await ken.call(chatApi.messages, { params: { id } })).items;
@@ -26,14 +21,14 @@ test('a message is stored, acknowledged, and passed to every device of both memb
 });
 
 test('a repeated clientId gets the same answer and stores nothing, and is its sender’s own', async () => {
-  const { id, hanas, kens } = await friends();
+  const { id, hanas, kens } = await connectedFriends(server);
   const first = await hanas.say(id, 'One', 'same');
   expect(await hanas.say(id, 'Two', 'same')).toEqual(first);
   expect(await kens.say(id, 'Three', 'same')).toMatchObject({ message: { seq: 3, body: 'Three' } });
 });
 
 test('a message has 1 to 1000 characters', async () => {
-  const { id, hanas } = await friends();
+  const { id, hanas } = await connectedFriends(server);
   for (const body of ['', ' \n', '🐕'.repeat(1001)]) {
     expect(await hanas.say(id, body, 'bad')).toMatchObject({ clientId: 'bad', code: 'invalid_input' });
   }
@@ -41,7 +36,7 @@ test('a message has 1 to 1000 characters', async () => {
 });
 
 test('reading lowers the unread count and tells the writer', async () => {
-  const { hana, ken, id, hanas, kens } = await friends();
+  const { hana, ken, id, hanas, kens } = await connectedFriends(server);
   for (const body of ['a', 'b', 'c']) await hanas.say(id, body);
   await kens.say(id, 'd');
   expect([await unread(hana), await unread(ken)]).toEqual([1, 3]);
@@ -57,7 +52,7 @@ test('reading lowers the unread count and tells the writer', async () => {
 });
 
 test('history is paged newest first, and can start after a known message', async () => {
-  const { ken, id, hanas } = await friends();
+  const { ken, id, hanas } = await connectedFriends(server);
   for (const body of 'abcdef') await hanas.say(id, body);
   const read = (query: object) => ken.call(chatApi.messages, { params: { id }, query });
   const first = await read({ after: 2, limit: 3 });
@@ -67,7 +62,7 @@ test('history is paged newest first, and can start after a known message', async
 });
 
 test('chats are listed by their latest message, page by page', async () => {
-  const { hana, id, kens } = await friends();
+  const { hana, id, kens } = await connectedFriends(server);
   const newer = await befriend(await server.addOwner(), hana);
   await kens.say(id, 'Still there?');
   const first = await hana.call(chatApi.list, { query: { limit: 1 } });
@@ -77,7 +72,7 @@ test('chats are listed by their latest message, page by page', async () => {
 });
 
 test('nobody else reads, writes or hears a chat', async () => {
-  const { id, hanas, kens } = await friends();
+  const { id, hanas, kens } = await connectedFriends(server);
   const outsider = await server.addOwner();
   const link = await connect(server.url, outsider);
   await hanas.say(id, 'Private');
@@ -93,7 +88,7 @@ test('nobody else reads, writes or hears a chat', async () => {
 });
 
 test('a block hides the chat from both and refuses open sockets, without saying why', async () => {
-  const { hana, ken, id, hanas, kens } = await friends();
+  const { hana, ken, id, hanas, kens } = await connectedFriends(server);
   const before = await hanas.say(id, 'Before', 'before');
   await server.db.insert(blocks).values({ blockerId: ken.id, blockedId: hana.id, createdAt: new Date() });
 
@@ -113,7 +108,7 @@ test('a block hides the chat from both and refuses open sockets, without saying 
 });
 
 test('a chat outlives a dog, and is closed once the other owner has gone', async () => {
-  const { hana, ken, id, hanas, kens } = await friends();
+  const { hana, ken, id, hanas, kens } = await connectedFriends(server);
   await hana.call(dogsApi.remove, { params: { id: hana.dog.id } });
   await hanas.say(id, 'Goodbye');
   expect(await ken.call(chatApi.read, { params: { id } })).toMatchObject({

@@ -3,8 +3,9 @@ import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startServer, type RunningServer } from '../start';
 import { TEST_DATABASE_URL } from '../testing/databases';
+import { connectedFriends } from '../testing/friends';
 import { useTestServer } from '../testing/server';
-import { befriend, connect } from '../testing/socket';
+import { connect } from '../testing/socket';
 
 describe.runIf(TEST_DATABASE_URL)('two servers on one PostgreSQL', () => {
   const server = useTestServer();
@@ -14,11 +15,7 @@ describe.runIf(TEST_DATABASE_URL)('two servers on one PostgreSQL', () => {
   });
   afterAll(() => second.close());
 
-  async function friendsApart() {
-    const [hana, ken] = await Promise.all([server.addOwner(), server.addOwner()]);
-    const id = await befriend(hana, ken);
-    return { hana, ken, id, hanas: await connect(server.url, hana), kens: await connect(second.url, ken) };
-  }
+  const friendsApart = () => connectedFriends(server, second.url);
 
   test('the longest message and its read mark cross over', async () => {
     const { ken, id, hanas, kens } = await friendsApart();

@@ -3,7 +3,8 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
 import { localPush } from '@/lib/push/local-push';
-import { chatDraftKey, setChatDraft } from '@/stores/chat-drafts';
+import { setChatDraft } from '@/stores/chat-drafts';
+import { draftKey } from '@/stores/draft-store';
 import { outboxOf } from '@/stores/outbox';
 import { hideToast, useToast } from '@/stores/toast';
 import { aChat, aMessage, CHAT_ID, fakeSocket, FRIEND } from '@/testing/fake-socket';
@@ -31,7 +32,7 @@ function write(text) {
 
 beforeEach(async () => {
   await outboxOf(anAccount().id).erase();
-  setChatDraft(chatDraftKey(anAccount().id, CHAT_ID), '');
+  setChatDraft(draftKey(anAccount().id, CHAT_ID), '');
   focusManager.setFocused(true);
   hideToast();
 });

@@ -9,7 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/use-account';
 import { useOutbox } from '@/hooks/use-outbox';
 import { randomId } from '@/lib/random-id';
-import { chatDraftKey, readChatDraft, setChatDraft, useChatDraft } from '@/stores/chat-drafts';
+import { readChatDraft, setChatDraft, useChatDraft } from '@/stores/chat-drafts';
+import { draftKey } from '@/stores/draft-store';
 import { showToast } from '@/stores/toast';
 import { makeStyles, usePalette } from '@/theme/styles';
 import { corners, fonts, sizes, space } from '@/theme/tokens';
@@ -28,7 +29,7 @@ export function Composer({
   const styles = useStyles();
   const colors = usePalette();
   const outbox = useOutbox();
-  const key = chatDraftKey(useAccount().id, conversationId);
+  const key = draftKey(useAccount().id, conversationId);
   const draft = useChatDraft(key);
   const used = countCharacters(tidyText(draft));
 
